@@ -1,0 +1,44 @@
+import { MINUTE_MS } from '../calendar/instants.ts';
+import { Email, Name, TimeZone, type, type Instant } from '../fields.ts';
+
+export const CODE_LENGTH = 6;
+export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+
+/** One spelling for each address, however it was typed. */
+export function normalizeEmail(email: string): string {
+  return email.trim().toLowerCase();
+}
+
+export const TypedEmail = type('string').pipe(normalizeEmail, Email);
+
+export const CodeRequest = type({ email: TypedEmail });
+
+/** What a device says of itself when it signs in. */
+export const DeviceDetails = type({
+  name: Name,
+  timeZone: TimeZone,
+  /** A browser has no keychain, so it keeps its refresh token in an HttpOnly cookie. */
+  refreshTokenIn: "'body' | 'cookie'",
+});
+export type DeviceDetails = typeof DeviceDetails.infer;
+
+export const CodeSignIn = type({
+  email: TypedEmail,
+  code: type(/^\d{6}$/).configure({ message: 'Enter the six digits from the email' }),
+  device: DeviceDetails,
+});
+
+/** A browser sends no token: its cookie does. */
+export const RefreshRequest = type({ 'refreshToken?': 'string <= 1000' });
+
+export interface TokenReply {
+  accessToken: string;
+  refreshToken?: string;
+  serverTime: Instant;
+}
+
+export interface SignInReply extends TokenReply {
+  userId: string;
+  email: string;
+  deviceId: string;
+}

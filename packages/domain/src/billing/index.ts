@@ -1,0 +1,5 @@
+export * from './money.ts';
+export * from './pricing.ts';
+export * from './rates.ts';
+export * from './records.ts';
+export * from './typed-decimal.ts';

@@ -1,0 +1,17 @@
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/** To the nearest minute, as 25m or 3h 05m. Under a minute, as 40s. */
+export function formatDuration(durationSec: number): string {
+  if (durationSec > 0 && durationSec < 60) return `${durationSec}s`;
+
+  const minutes = Math.round(durationSec / 60);
+  if (minutes < 60) return `${minutes}m`;
+  return `${Math.floor(minutes / 60)}h ${twoDigits(minutes % 60)}m`;
+}
+
+/** As a timer shows it: 18:24, or 1:02:03 from an hour on. */
+export function formatTimerDigits(totalSec: number): string {
+  const hours = Math.floor(totalSec / 3600);
+  const rest = `${twoDigits(Math.floor(totalSec / 60) % 60)}:${twoDigits(totalSec % 60)}`;
+  return hours > 0 ? `${hours}:${rest}` : rest;
+}

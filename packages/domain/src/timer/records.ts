@@ -1,0 +1,58 @@
+import { Id, Instant, Title, type, wholeNumber } from '../fields.ts';
+import { syncedTable } from '../sync/synced-table.ts';
+
+export const STOPWATCH_LIMIT_SEC = 8 * 3600;
+
+/** One row for each person, with their id. */
+export const TimerSettings = type({
+  id: Id,
+  focusMin: wholeNumber(1, 240),
+  shortBreakMin: wholeNumber(1, 120),
+  longBreakMin: wholeNumber(1, 120),
+  longBreakEvery: wholeNumber(1, 12),
+});
+export type TimerSettings = typeof TimerSettings.infer;
+
+export const DEFAULT_TIMER_SETTINGS = {
+  focusMin: 25,
+  shortBreakMin: 5,
+  longBreakMin: 15,
+  longBreakEvery: 4,
+};
+
+/** One person's one focus phase and the break after it. Its session has the same id. */
+export const Run = type({
+  id: Id,
+  userId: Id,
+  workspaceId: Id,
+  projectId: Id,
+  boardId: Id,
+  cardId: Id,
+  task: Title,
+  isBillable: 'boolean',
+  mode: "'pomodoro' | 'stopwatch'",
+  startedAt: Instant,
+  focusSec: wholeNumber(1, STOPWATCH_LIMIT_SEC),
+  breakSec: wholeNumber(0, 2 * 3600),
+  cycle: wholeNumber(1, 1_000_000),
+  longBreakEvery: wholeNumber(1, 12),
+  /** Set by the server once the focus is over and it has written the session, if there is one. */
+  isSettled: 'boolean',
+});
+export type Run = typeof Run.infer;
+
+/** Added to a run and never changed. */
+export const RunAction = type({
+  id: Id,
+  userId: Id,
+  runId: Id,
+  kind: "'pause' | 'resume' | 'stop'",
+  at: Instant,
+});
+export type RunAction = typeof RunAction.infer;
+
+export const timerTables = {
+  timer_settings: syncedTable(TimerSettings, { scope: ['user', 'id'] }),
+  runs: syncedTable(Run, { scope: ['user', 'userId'] }),
+  run_actions: syncedTable(RunAction, { scope: ['user', 'userId'] }),
+};
