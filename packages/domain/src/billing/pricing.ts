@@ -25,7 +25,10 @@ export function priceInvoice<Line extends Priceable>(invoice: {
   const { currency, taxPct } = invoice;
   const lines = invoice.lines.map((line) => ({ ...line, amount: lineAmount(line, currency) }));
 
-  const subtotal = sumMoney(lines.map((line) => line.amount), currency);
+  const subtotal = sumMoney(
+    lines.map((line) => line.amount),
+    currency,
+  );
   const tax = roundMoney(Big(subtotal).times(taxPct).div(100), currency);
 
   return { lines, subtotal, tax, total: sumMoney([subtotal, tax], currency) };

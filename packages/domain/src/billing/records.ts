@@ -1,4 +1,14 @@
-import { Email, Id, Instant, MAX_NAME_LENGTH, Name, text, TimeZone, type, wholeNumber } from '../fields.ts';
+import {
+  Email,
+  Id,
+  Instant,
+  MAX_NAME_LENGTH,
+  Name,
+  text,
+  TimeZone,
+  type,
+  wholeNumber,
+} from '../fields.ts';
 import { derivedId } from '../sync/derived-id.ts';
 import { syncedTable } from '../sync/synced-table.ts';
 import { Currency, Percent, Rate } from './money.ts';
@@ -109,7 +119,10 @@ export const billingTables = {
   owners: syncedTable(Owner, { scope: ['billing', 'workspaceId'] }),
   clients: syncedTable(Client, {
     scope: ['billing', 'workspaceId'],
-    together: [['taxKind', 'taxPct'], ['currency', 'defaultRate']],
+    together: [
+      ['taxKind', 'taxPct'],
+      ['currency', 'defaultRate'],
+    ],
   }),
   projects: syncedTable(Project, { scope: ['project', 'id'] }),
   project_terms: syncedTable(ProjectTerms, { scope: ['billing', 'workspaceId'] }),

@@ -11,7 +11,10 @@ export const DayRange = type({ from: Day, to: Day }).narrow(({ from, to }, conte
     return context.reject({ relativePath: ['to'], message: 'End on or after the first day' });
   }
   if (daysBetween(from, to) >= MAX_RANGE_DAYS) {
-    return context.reject({ relativePath: ['to'], message: `Choose at most ${MAX_RANGE_DAYS} days` });
+    return context.reject({
+      relativePath: ['to'],
+      message: `Choose at most ${MAX_RANGE_DAYS} days`,
+    });
   }
   return true;
 });

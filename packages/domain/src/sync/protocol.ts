@@ -22,6 +22,7 @@ export type ChangeResult =
 
 export interface PushReply {
   epoch: string;
+  serverTime: Instant;
   /** In the order sent. A change with no result was not tried, and stays queued. */
   results: ChangeResult[];
 }
@@ -61,7 +62,8 @@ export const LiveHello = type({ accessToken: 'string' });
 
 export type LiveMessage =
   | { type: 'page'; page: Page }
-  | { type: 'versions'; epoch: string; versions: Versions }
+  | { type: 'heartbeat'; epoch: string; versions: Versions }
+  | { type: 'accessChanged' }
   | Alert;
 
 export const HEARTBEAT_MS = 25_000;

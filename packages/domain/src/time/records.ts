@@ -37,7 +37,10 @@ export const personId = (workspaceId: string, userId: string) =>
 export const timeTables = {
   sessions: syncedTable(Session, {
     scope: ['time', 'workspaceId', 'userId'],
-    together: [['start', 'durationSec'], ['projectId', 'boardId', 'cardId']],
+    together: [
+      ['start', 'durationSec'],
+      ['projectId', 'boardId', 'cardId'],
+    ],
   }),
   people: syncedTable(Person, { scope: ['time', 'workspaceId', 'userId'] }),
 };

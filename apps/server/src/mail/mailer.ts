@@ -1,0 +1,38 @@
+import { SECOND_MS } from '@focus/domain';
+import { createTransport } from 'nodemailer';
+
+import type { Config } from '../config.ts';
+
+export interface Mail {
+  /** Shown beside the server's own address. */
+  senderName?: string;
+  to: string;
+  cc?: string[];
+  bcc?: string[];
+  replyTo?: string;
+  subject: string;
+  text: string;
+  attachments?: { filename: string; contentType: string; content: Buffer }[];
+}
+
+export interface Mailer {
+  /** Throws unless the mail server takes the mail for at least one recipient. */
+  send(mail: Mail): Promise<{ rejected: string[] }>;
+}
+
+export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+  const transport = createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: 8 * SECOND_MS,
+    greetingTimeout: 8 * SECOND_MS,
+    socketTimeout: 60 * SECOND_MS,
+  });
+
+  return {
+    async send({ senderName = 'Focus Timer Invoicing', ...mail }) {
+      const from = { name: senderName, address: config.MAIL_FROM };
+      const { rejected } = await transport.sendMail({ ...mail, from });
+      return { rejected };
+    },
+  };
+}

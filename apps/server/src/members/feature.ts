@@ -1,0 +1,4 @@
+import type { Feature } from '../feature.ts';
+import { memberPolicies } from './policies.ts';
+
+export const members: Feature = { policies: memberPolicies };

@@ -1,0 +1,50 @@
+import type { Member } from '@focus/domain';
+
+import { requireOwner } from '../billing/ownership.ts';
+import { notAllowed } from '../http/refusal.ts';
+import type { Policies, WriteContext } from '../sync/policy.ts';
+import { findRow } from '../sync/rows.ts';
+import { memberRow } from './add-member.ts';
+import { endProjectAccess, grantProjectAccess } from './project-access.ts';
+import { requireAdmin } from './roles.ts';
+
+export const memberPolicies: Policies = {
+  members: {
+    async authorize(context, member) {
+      if (member.userId !== context.userId) await requireAdmin(context, member.boardId);
+    },
+    create: seatFounder,
+    update: { fields: ['role'], check: (context, member) => requireAdmin(context, member.boardId) },
+    delete: endProjectAccess,
+    async afterWrite(context, { before, after }) {
+      if (before) await requireAnAdmin(context, before.boardId);
+      else if (after) await grantProjectAccess(context, after.boardId);
+    },
+  },
+};
+
+/** A device adds only a new board's first admin. Everyone else joins by invitation. */
+async function seatFounder(context: WriteContext, { boardId }: Member): Promise<Member> {
+  const board = await findRow(context.db, 'boards', boardId);
+  if (!board || (await hasAdmin(context, boardId)))
+    throw notAllowed('People join a board by invitation.');
+
+  await requireOwner(context, board.workspaceId);
+  return memberRow(context, { boardId, userId: context.userId, role: 'admin' });
+}
+
+async function requireAnAdmin(context: WriteContext, boardId: string): Promise<void> {
+  if (!(await hasAdmin(context, boardId))) {
+    throw notAllowed('A board needs an admin. Make someone else an admin first.');
+  }
+}
+
+async function hasAdmin({ db }: WriteContext, boardId: string): Promise<boolean> {
+  const admin = await db
+    .selectFrom('members')
+    .select('id')
+    .where('boardId', '=', boardId)
+    .where('role', '=', 'admin')
+    .executeTakeFirst();
+  return admin !== undefined;
+}

@@ -1,0 +1,32 @@
+import { sql } from 'kysely';
+
+import type { SyncTransaction } from '../sync/transaction.ts';
+
+/** Lets the board's members read its project and record time on it. Call it when either changes. */
+export async function grantProjectAccess(tx: SyncTransaction, boardId: string): Promise<void> {
+  const { rows } = await sql<{ userId: string }>`
+    insert into project_access ("userId", "projectId", "boardId")
+    select members."userId", boards."projectId", boards.id
+    from members join boards on boards.id = members."boardId"
+    where boards.id = ${boardId}
+    on conflict ("userId", "projectId", "boardId") do update set "removedAt" = null
+    returning "userId"
+  `.execute(tx.db);
+
+  for (const { userId } of rows) tx.publish({ type: 'accessChanged', userId });
+}
+
+export async function endProjectAccess(
+  tx: SyncTransaction,
+  member: { boardId: string; userId: string },
+) {
+  await tx.db
+    .updateTable('project_access')
+    .set({ removedAt: tx.now })
+    .where('userId', '=', member.userId)
+    .where('boardId', '=', member.boardId)
+    .where('removedAt', 'is', null)
+    .execute();
+
+  tx.publish({ type: 'accessChanged', userId: member.userId });
+}

@@ -1,0 +1,3 @@
+export interface PushServerTables {
+  device_tokens: { deviceId: string; token: string };
+}

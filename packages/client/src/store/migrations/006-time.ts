@@ -1,0 +1,29 @@
+export const time = [
+  `create table sessions (
+    id text primary key not null,
+    workspaceId text not null,
+    userId text not null,
+    projectId text not null,
+    boardId text,
+    cardId text,
+    task text not null,
+    start text not null,
+    durationSec integer not null,
+    isBillable integer not null,
+    source text not null,
+    isEdited integer not null,
+    invoiceId text,
+    isBilledElsewhere integer not null,
+    importId text,
+    note text not null
+  )`,
+  `create index sessions_by_start on sessions (start)`,
+  `create index sessions_by_card on sessions (cardId) where cardId is not null`,
+
+  `create table people (
+    id text primary key not null,
+    workspaceId text not null,
+    userId text not null,
+    displayName text not null
+  )`,
+];

@@ -1,0 +1,111 @@
+import {
+  addMs,
+  DAY_MS,
+  MAX_CHANGE_LENGTH,
+  MAX_CHANGES_PER_PUSH,
+  type ChangeResult,
+  type Instant,
+  type PushReply,
+} from '@focus/domain';
+import { sql, type SqlBool } from 'kysely';
+
+import type { Api } from '../api/api.ts';
+import { takeOffWrites } from '../store/overlay.ts';
+import type { Db } from '../store/schema.ts';
+import type { Store, StoreTransaction } from '../store/store.ts';
+import { noticeRestore, readEpoch } from './epoch.ts';
+
+const KEEP_ACCEPTED_MS = 30 * DAY_MS;
+
+/** Sends the outbox in order, batch by batch, until it is empty. */
+export async function pushOutbox(parts: {
+  store: Store;
+  api: Api;
+  signal: AbortSignal;
+  onRefused: (reason: string) => void;
+}): Promise<void> {
+  const { store, api, signal, onRefused } = parts;
+
+  for (;;) {
+    const changes = await nextBatch(store.db);
+    if (changes.length === 0) return;
+
+    const epoch = await readEpoch(store.db);
+    const reply = await api.callTimed<PushReply>({
+      path: '/api/sync/push',
+      body: { epoch, changes },
+      signal,
+    });
+    if (await noticeRestore(store, { sent: epoch, received: reply.epoch })) continue;
+
+    await store.write((tx) => recordReply(tx, reply));
+    for (const result of reply.results) {
+      if (result.status === 'refused') onRefused(result.reason);
+    }
+  }
+}
+
+async function nextBatch(db: Db): Promise<unknown[]> {
+  const unsent = await db
+    .selectFrom('outbox')
+    .select('json')
+    .where('status', '=', 'unsent')
+    .orderBy('sequence')
+    .limit(MAX_CHANGES_PER_PUSH)
+    .execute();
+
+  const batch: unknown[] = [];
+  let length = 0;
+  for (const { json } of unsent) {
+    length += json.length;
+    if (length > MAX_CHANGE_LENGTH && batch.length > 0) break;
+    batch.push(JSON.parse(json));
+  }
+  return batch;
+}
+
+async function recordReply(
+  tx: StoreTransaction,
+  { results, serverTime }: PushReply,
+): Promise<void> {
+  for (const result of results) await recordResult(tx, result, serverTime);
+
+  // The socket often brings a change's rows before this reply arrives.
+  await takeOffWrites(
+    tx,
+    sql<SqlBool>`acceptedVersion is not null
+      and acceptedVersion <= (select version from cursors where scope = pending_writes.scope)`,
+  );
+
+  await tx.db
+    .deleteFrom('outbox')
+    .where('status', '=', 'accepted')
+    .where('answeredAt', '<', addMs(serverTime, -KEEP_ACCEPTED_MS))
+    .execute();
+  tx.written.wholeTables.add('outbox');
+}
+
+async function recordResult(tx: StoreTransaction, result: ChangeResult, serverTime: Instant) {
+  await tx.db
+    .updateTable('outbox')
+    .set({
+      status: result.status,
+      reason: result.status === 'refused' ? result.reason : null,
+      answeredAt: serverTime,
+      // As the server capped it, so that a clock that was once far ahead does not stay so here.
+      at: sql`min(at, ${serverTime})`,
+    })
+    .where('id', '=', result.id)
+    .execute();
+
+  if (result.status === 'refused')
+    return takeOffWrites(tx, (write) => write('changeId', '=', result.id));
+
+  await tx.db
+    .updateTable('pending_writes')
+    .set({
+      acceptedVersion: sql`(select value from json_each(${result.versions}) where key = scope)`,
+    })
+    .where('changeId', '=', result.id)
+    .execute();
+}

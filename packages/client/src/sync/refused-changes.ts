@@ -1,0 +1,61 @@
+import type { Change } from '@focus/domain';
+
+import type { Device } from '../device.ts';
+import { query } from '../store/query.ts';
+import type { LocalTables } from '../store/schema.ts';
+
+/** The fields that hold what a person typed, which a refusal must not take from them. */
+const TYPED_FIELD =
+  /^(?:name|title|task|description|notes?|address|reference)$|(?:Name|Instructions|Notes)$/;
+
+export const changeCount = (status: LocalTables['outbox']['status']) =>
+  query({
+    key: ['changeCount', status],
+    watch: { outbox: true },
+    async read({ db }) {
+      const { count } = await db
+        .selectFrom('outbox')
+        .select((row) => row.fn.countAll<number>().as('count'))
+        .where('status', '=', status)
+        .executeTakeFirstOrThrow();
+      return count;
+    },
+  });
+
+export const refusedChanges = () =>
+  query({
+    key: ['refusedChanges'],
+    watch: { outbox: true },
+    async read({ db }) {
+      const refused = await db
+        .selectFrom('outbox')
+        .select(['id', 'at', 'label', 'reason', 'json'])
+        .where('status', '=', 'refused')
+        .orderBy('sequence', 'desc')
+        .execute();
+      return refused.map(({ json, ...change }) => ({
+        ...change,
+        typedTexts: typedTextsIn(JSON.parse(json) as Change),
+      }));
+    },
+  });
+
+export function dismissRefusedChange(device: Device, changeId: string): Promise<void> {
+  return device.store.write(async ({ db, written }) => {
+    await db
+      .deleteFrom('outbox')
+      .where('id', '=', changeId)
+      .where('status', '=', 'refused')
+      .execute();
+    written.wholeTables.add('outbox');
+  });
+}
+
+function typedTextsIn({ writes }: Change): string[] {
+  const texts = writes
+    .flatMap((write) => (write.op === 'delete' ? [] : Object.entries(write.fields)))
+    .flatMap(([field, value]) =>
+      TYPED_FIELD.test(field) && typeof value === 'string' && value ? [value] : [],
+    );
+  return [...new Set(texts)];
+}

@@ -1,0 +1,149 @@
+import { STATUS_UPDATE_NEEDED, type Alert, type LiveMessage } from '@focus/domain';
+
+import type { DeviceAdapters } from '../adapters.ts';
+import type { Api } from '../api/api.ts';
+import { ApiError, hasStatus, OfflineError } from '../api/errors.ts';
+import { saveAccount, type DeviceStateStore } from '../device-state.ts';
+import { createEmitter, type Emitter } from '../emitter.ts';
+import type { Store } from '../store/store.ts';
+import { applyPage } from './apply-page.ts';
+import { createBackOff } from './back-off.ts';
+import { isBehind, readCursors } from './cursors.ts';
+import { readEpoch } from './epoch.ts';
+import { openLiveSocket } from './live-socket.ts';
+import { pullOnce } from './pull.ts';
+import { pushOutbox } from './push.ts';
+
+export interface Sync {
+  /** Pushes and pulls until the device and the server agree. Rejects if that fails. */
+  now: () => Promise<void>;
+  /** The same in the background, tried again until it works. */
+  soon: () => void;
+  start: () => void;
+  /** Resolves once sync will write nothing more. */
+  stop: () => Promise<void>;
+  /** Gets the reason, after the change has been reverted. */
+  onRefused: Emitter<string>['subscribe'];
+  onAlert: Emitter<Alert>['subscribe'];
+}
+
+export function createSync(parts: {
+  adapters: DeviceAdapters;
+  store: Store;
+  state: DeviceStateStore;
+  api: Api;
+}): Sync {
+  const { adapters, store, state, api } = parts;
+  const refusals = createEmitter<string>();
+  const alerts = createEmitter<Alert>();
+  const roundRetry = createBackOff(soon);
+  const socketRetry = createBackOff(soon);
+
+  let running: AbortController | undefined;
+  let closeSocket: (() => void) | undefined;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+  let nextRound: Promise<void> | undefined;
+
+  /** Rounds and live messages take turns, so that an older reply never undoes a newer page. */
+  function inTurn(work: (signal: AbortSignal) => Promise<void>): Promise<void> {
+    const signal = running?.signal;
+    const turn = lastTurn.then(() => {
+      if (!signal || signal.aborted) throw new OfflineError();
+      return work(signal);
+    });
+
+    lastTurn = turn.catch((error: unknown) => {
+      if (signal && !signal.aborted) handleFailure(error);
+    });
+    return turn;
+  }
+
+  function handleFailure(error: unknown) {
+    if (!(error instanceof OfflineError || error instanceof ApiError)) adapters.reportError(error);
+    state.setState({
+      connection: hasStatus(error, STATUS_UPDATE_NEEDED) ? 'updateNeeded' : 'offline',
+    });
+    roundRetry.schedule();
+  }
+
+  /** Callers share the next round. One that is under way may already have missed their change. */
+  function now(): Promise<void> {
+    if (!running) return Promise.reject(new OfflineError());
+
+    nextRound ??= inTurn((signal) => {
+      nextRound = undefined;
+      return runRound(signal);
+    });
+    return nextRound;
+  }
+
+  function soon() {
+    const { account } = state.getState();
+    // `inTurn` handles a failure.
+    if (running && account && !account.isExpired) void now();
+  }
+
+  async function runRound(signal: AbortSignal) {
+    // Pushing between pages keeps a timer from waiting behind a long download.
+    do await pushOutbox({ store, api, signal, onRefused: refusals.emit });
+    while (!(await pullOnce({ store, api, signal })));
+
+    const { account } = state.getState();
+    if (account && !account.isLoaded) await saveAccount(parts, { ...account, isLoaded: true });
+    state.setState({ connection: 'online' });
+    roundRetry.reset();
+
+    const accessToken = await api.getAccessToken();
+    if (!signal.aborted)
+      closeSocket ??= openLiveSocket({ adapters, accessToken, onMessage, onLost });
+  }
+
+  function onMessage(message: LiveMessage) {
+    socketRetry.reset();
+    void inTurn(async () => {
+      const isCaughtUp = await take(message);
+      if (!isCaughtUp) soon();
+    });
+  }
+
+  async function take(message: LiveMessage): Promise<boolean> {
+    switch (message.type) {
+      case 'page':
+        return store.write((tx) => applyPage(tx, message.page));
+      case 'heartbeat':
+        return (
+          message.epoch === (await readEpoch(store.db)) &&
+          !isBehind(await readCursors(store.db), message.versions)
+        );
+      case 'accessChanged':
+        return false;
+      default:
+        alerts.emit(message);
+        return true;
+    }
+  }
+
+  function onLost() {
+    closeSocket = undefined;
+    socketRetry.schedule();
+  }
+
+  return {
+    now,
+    soon,
+    start() {
+      running ??= new AbortController();
+      soon();
+    },
+    async stop() {
+      running?.abort();
+      closeSocket?.();
+      running = closeSocket = nextRound = undefined;
+      roundRetry.reset();
+      socketRetry.reset();
+      await lastTurn;
+    },
+    onRefused: refusals.subscribe,
+    onAlert: alerts.subscribe,
+  };
+}
