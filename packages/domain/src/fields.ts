@@ -73,3 +73,12 @@ export const MAX_NOTE_LENGTH = 20_000;
 export const Name = requiredText(MAX_NAME_LENGTH, 'Enter a name');
 export const Title = requiredText(MAX_TITLE_LENGTH, 'Enter a title');
 export const Note = text(MAX_NOTE_LENGTH);
+
+/** What to show beside a field whose value fails its schema. Undefined when it passes. */
+export function problemWith(
+  schema: (value: unknown) => unknown,
+  value: unknown,
+): string | undefined {
+  const result = schema(value);
+  return result instanceof type.errors ? result.issues[0]?.message : undefined;
+}

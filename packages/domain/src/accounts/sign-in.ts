@@ -11,6 +11,8 @@ export function normalizeEmail(email: string): string {
 
 export const TypedEmail = type('string').pipe(normalizeEmail, Email);
 
+export const Code = type(/^\d{6}$/).configure({ message: 'Enter the six digits from the email' });
+
 export const CodeRequest = type({ email: TypedEmail });
 
 /** What a device says of itself when it signs in. */
@@ -24,7 +26,7 @@ export type DeviceDetails = typeof DeviceDetails.infer;
 
 export const CodeSignIn = type({
   email: TypedEmail,
-  code: type(/^\d{6}$/).configure({ message: 'Enter the six digits from the email' }),
+  code: Code,
   device: DeviceDetails,
 });
 

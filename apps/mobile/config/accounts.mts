@@ -1,0 +1,3 @@
+import type { FeatureConfig } from './feature.mts';
+
+export const accountConfig: FeatureConfig = () => ({});

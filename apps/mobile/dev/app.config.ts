@@ -1,0 +1,3 @@
+import { createAppConfig } from '../config/app.mts';
+
+export default createAppConfig('../assets');

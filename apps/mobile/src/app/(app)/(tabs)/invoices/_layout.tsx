@@ -1,0 +1,1 @@
+export { TabStack as default, tabSettings as unstable_settings } from '../../../../shell/tab-stack';

@@ -1,0 +1,1 @@
+export { RefusedChangesScreen as default } from '../../../../features/sync/refused-changes-screen';

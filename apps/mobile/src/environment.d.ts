@@ -1,0 +1,7 @@
+/** The settings that a build takes in. */
+declare namespace NodeJS {
+  interface ProcessEnv {
+    [name: `EXPO_PUBLIC_${string}`]: string | undefined;
+    APP_ID?: string;
+  }
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function InvoicesScreen() {
+  return <Screen title="Invoices" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../ui/screen';
+
+export function TimeScreen() {
+  return <Screen title="Time" />;
+}

@@ -1,0 +1,3 @@
+export function TriggerHost() {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { AccountAdapters } from './types';
+
+export function createAccountAdapters(): AccountAdapters {
+  return {};
+}

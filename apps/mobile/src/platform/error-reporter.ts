@@ -1,0 +1,3 @@
+export function createErrorReporter(): (error: unknown) => void {
+  return (error) => console.error(error);
+}

@@ -1,0 +1,5 @@
+import type { ImportAdapters } from './types';
+
+export function createImportAdapters(): ImportAdapters {
+  return {};
+}

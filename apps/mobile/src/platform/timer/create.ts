@@ -1,0 +1,5 @@
+import type { TimerAdapters } from './types';
+
+export function createTimerAdapters(): TimerAdapters {
+  return {};
+}

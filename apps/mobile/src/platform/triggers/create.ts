@@ -1,0 +1,5 @@
+import type { TriggerAdapters } from './types';
+
+export function createTriggerAdapters(): TriggerAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { WidgetAdapters } from './types';
+
+export function createWidgetAdapters(): WidgetAdapters {
+  return {};
+}

@@ -1,0 +1,32 @@
+import { DarkTheme, DefaultTheme, type Theme } from 'expo-router';
+
+import { useColors, useScheme } from '../ui/theme';
+
+export function useNavigationTheme(): Theme {
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const { accent, background, text, divider } = useColors();
+
+  return {
+    ...base,
+    colors: {
+      ...base.colors,
+      primary: accent,
+      background,
+      card: background,
+      text,
+      border: divider,
+    },
+  };
+}
+
+export function useStackOptions() {
+  const colors = useColors();
+
+  return {
+    headerShadowVisible: false,
+    headerTransparent: false,
+    headerStyle: { backgroundColor: colors.background },
+    headerTintColor: colors.text,
+    headerBackButtonDisplayMode: 'minimal',
+  } as const;
+}

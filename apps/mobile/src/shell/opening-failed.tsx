@@ -1,0 +1,20 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect } from 'react';
+
+import { EmptyState } from '../ui/empty-state';
+import { FullPage } from './full-page';
+
+export function OpeningFailed({ error }: { error: unknown }) {
+  useEffect(hideSplashScreen, []);
+
+  return (
+    <FullPage>
+      <EmptyState
+        icon={TriangleAlert}
+        title="Your data could not be opened"
+        message={`Nothing was deleted. Check that the device has free space, then open the app again.\n\n${String(error)}`}
+      />
+    </FullPage>
+  );
+}

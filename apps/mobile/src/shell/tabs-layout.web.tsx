@@ -1,0 +1,1 @@
+export { DrawnTabs as TabsLayout } from './drawn-tabs';

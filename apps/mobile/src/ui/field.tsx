@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+
+import { VStack } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A control with its label above, and its error or hint below. */
+export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+  const note = error ?? hint;
+
+  return (
+    <VStack gap="sm">
+      <Text variant="callout" weight="semibold">
+        {label}
+      </Text>
+      {children}
+      {note !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="meta"
+          color={error ? 'danger' : 'textMuted'}
+        >
+          {note}
+        </Text>
+      )}
+    </VStack>
+  );
+}
+
+export const useFieldStyles = makeStyles((colors) => ({
+  box: {
+    minHeight: 48,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.danger },
+}));

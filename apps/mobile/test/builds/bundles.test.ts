@@ -1,0 +1,52 @@
+import { globSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { beforeAll, describe, expect, test } from 'vitest';
+
+import { runExpo } from './expo.ts';
+
+/** The project's own files in a production bundle, as its source maps list them. */
+async function bundledFiles(platform: string) {
+  const output = mkdtempSync(path.join(tmpdir(), 'focus-bundle-'));
+  await runExpo([
+    'export',
+    '--platform',
+    platform,
+    '--source-maps',
+    '--no-bytecode',
+    '--output-dir',
+    output,
+  ]);
+
+  const maps = globSync(`${output}/**/*.js.map`).map((file) =>
+    JSON.parse(readFileSync(file, 'utf8')),
+  );
+  rmSync(output, { recursive: true });
+
+  return maps
+    .flatMap((map) => map.sections?.map((section) => section.map) ?? map)
+    .flatMap((map) => map.sources)
+    .filter((file) => !file.includes('node_modules'));
+}
+
+describe.each([
+  ['android', 'token-store.ts'],
+  ['ios', 'token-store.ts'],
+  ['web', 'token-store.web.ts'],
+])('the %s bundle', (platform, tokenStore) => {
+  let files: string[];
+  beforeAll(async () => {
+    files = await bundledFiles(platform);
+  });
+
+  test("holds the routes, the sync engine and the platform's own adapters", () => {
+    const expected = ['src/app/sign-in.tsx', 'client/src/sync/sync.ts', `platform/${tokenStore}`];
+
+    expect(expected.filter((end) => !files.some((file) => file.endsWith(end)))).toEqual([]);
+  });
+
+  test('holds nothing from dev/, test/ or the server', () => {
+    expect(files.filter((file) => /(^|\/)(dev|test|apps\/server)\//.test(file))).toEqual([]);
+  });
+});
