@@ -46,11 +46,14 @@ export default defineConfig(
       ],
       'import/no-named-as-default': 'off',
       'no-empty': 'error',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-nested-ternary': 'error',
     },
   },
   // A record's schema and its type share a name, which TypeScript allows.
   { files: ['**/*.{ts,tsx}'], rules: { '@typescript-eslint/no-redeclare': 'off' } },
+  // Only the app's bundler inlines settings, which is what this rule protects.
+  { ignores: ['apps/mobile/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx,mts}'],

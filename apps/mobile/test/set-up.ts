@@ -6,7 +6,7 @@ import { configure } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
+  jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
 const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
