@@ -1,46 +1,85 @@
 import { SECOND_MS } from '@focus/domain';
-import { AccessibilityInfo } from 'react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { toast, Toaster } from 'sonner-native';
 
 import { Button } from './button';
-import { useColors, useScheme } from './theme';
+import { Icon } from './icon';
+import { HStack, VStack } from './layout';
+import { Text } from './text';
+import { makeStyles } from './theme';
+import { radius, space } from './tokens';
 
 export function Toasts() {
-  const colors = useColors();
-
-  return (
-    <Toaster
-      theme={useScheme()}
-      position="top-center"
-      toastOptions={{
-        style: { backgroundColor: colors.raised, borderWidth: 1, borderColor: colors.divider },
-        titleStyle: { color: colors.text },
-        descriptionStyle: { color: colors.textSecondary },
-      }}
-    />
-  );
+  return <Toaster position="top-center" />;
 }
 
 export function showToast(message: string): void {
-  toast(message);
-  AccessibilityInfo.announceForAccessibility(message);
+  show({ message }, 4);
 }
 
 export function showError(message: string, detail?: string): void {
-  // The id keeps a run of equal failures to one toast.
-  toast.error(message, { id: message, description: detail, duration: 6 * SECOND_MS });
-  AccessibilityInfo.announceForAccessibility([message, detail].join(' '));
+  show({ message, detail, leading: <Icon glyph={CircleAlert} color="danger" /> }, 6);
 }
 
+/** A newer toast with the same message takes this one's place, so Undo is for the latest act. */
 export function showUndoToast(message: string, undo: () => unknown): void {
   function onPress() {
-    toast.dismiss(id);
+    toast.dismiss(message);
     undo();
   }
 
-  const id = toast(message, {
-    duration: 8 * SECOND_MS,
-    action: <Button label="Undo" variant="soft" small onPress={onPress} />,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
+  show({ message, trailing: <Button label="Undo" variant="soft" small onPress={onPress} /> }, 8);
 }
+
+interface Content {
+  message: string;
+  detail?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+}
+
+function show(content: Content, durationSec: number): void {
+  // The id keeps a run of equal messages to one toast.
+  toast.custom(<Toast {...content} />, { id: content.message, duration: durationSec * SECOND_MS });
+  AccessibilityInfo.announceForAccessibility([content.message, content.detail].join(' '));
+}
+
+function Toast({ message, detail, leading, trailing }: Content) {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.frame}>
+      <HStack role="status" gap="md" style={styles.toast}>
+        {leading}
+        <VStack grow>
+          <Text variant="callout" weight="semibold">
+            {message}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="callout" color="textSecondary">
+              {detail}
+            </Text>
+          )}
+        </VStack>
+        {trailing}
+      </HStack>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  frame: { width: '100%', maxWidth: 480, alignSelf: 'center', paddingHorizontal: space.gutter },
+  toast: {
+    minHeight: 56,
+    paddingVertical: 6,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.card,
+    backgroundColor: colors.raised,
+    boxShadow: `0 6px 20px -8px ${colors.scrim}`,
+  },
+}));

@@ -1,8 +1,9 @@
 import { SECOND_MS } from '@focus/domain';
+import type { FastifyBaseLogger } from 'fastify';
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 
-import type { Dependencies } from '../dependencies.ts';
+import type { Config } from '../config.ts';
 import type { Database } from './schema.ts';
 
 export type Db = Kysely<Database>;
@@ -13,7 +14,13 @@ types.setTypeParser(pg.types.builtins.DATE, (day) => day);
 types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (time) => new Date(time).toISOString());
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function connect({ config, logger }: Pick<Dependencies, 'config' | 'logger'>) {
+export function connect({
+  config,
+  logger,
+}: {
+  config: Pick<Config, 'DATABASE_URL'>;
+  logger: FastifyBaseLogger;
+}) {
   const pool = new pg.Pool({
     connectionString: config.DATABASE_URL,
     connectionTimeoutMillis: 10 * SECOND_MS,
