@@ -12,4 +12,17 @@ export interface AccountServerTables {
     signedInAt: Instant;
     lastSeenAt: Instant;
   };
+  passkeys: {
+    /** The credential's id, in base64url. */
+    id: string;
+    userId: string;
+    name: string;
+    publicKey: Uint8Array<ArrayBuffer>;
+    counter: number;
+    createdAt: Instant;
+    lastUsedAt: Instant | null;
+  };
+  /** `userId` is set when adding a passkey, and null when signing in with one. */
+  passkey_challenges: { challenge: string; userId: string | null; expiresAt: Instant };
+  allowances: { holder: string; kind: string; used: number; resetsAt: Instant };
 }

@@ -23,3 +23,28 @@ create table devices (
   "lastSeenAt" timestamptz not null
 );
 create index on devices ("userId");
+
+create table passkeys (
+  id text primary key,
+  "userId" uuid not null references users on delete cascade,
+  name text not null,
+  "publicKey" bytea not null,
+  counter bigint not null,
+  "createdAt" timestamptz not null,
+  "lastUsedAt" timestamptz
+);
+create index on passkeys ("userId");
+
+create table passkey_challenges (
+  challenge text primary key,
+  "userId" uuid references users on delete cascade,
+  "expiresAt" timestamptz not null
+);
+
+create table allowances (
+  holder text not null,
+  kind text not null,
+  used integer not null,
+  "resetsAt" timestamptz not null,
+  primary key (holder, kind)
+);
