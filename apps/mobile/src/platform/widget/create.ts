@@ -1,5 +1,5 @@
 import type { WidgetAdapters } from './types';
 
 export function createWidgetAdapters(): WidgetAdapters {
-  return {};
+  return { homeScreen: null };
 }

@@ -1,1 +1,4 @@
-export type WidgetAdapters = object;
+export interface WidgetAdapters {
+  /** Null in a browser, which has no home screen. */
+  homeScreen: object | null;
+}

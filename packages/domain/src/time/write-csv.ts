@@ -1,0 +1,9 @@
+import Papa from 'papaparse';
+
+/** What a spreadsheet would run. A plain negative number is none, and stays a number. */
+const FORMULA = /^(?!-\d+(?:\.\d+)?$)(?:[\t\r]|\s*[=+\-@])/;
+
+/** Starts with a byte order mark, without which Excel does not read the file as UTF-8. */
+export function writeCsv(header: string[], rows: string[][]): string {
+  return `\ufeff${Papa.unparse([header, ...rows], { escapeFormulae: FORMULA })}\r\n`;
+}
