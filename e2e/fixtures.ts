@@ -1,21 +1,11 @@
-import { once } from 'node:events';
-import { createServer } from 'node:net';
-
 import { createWorld } from '@focus/client/test/world';
 import { anEmail, latestCode } from '@focus/server/test/addresses';
+import { freePort } from '@focus/server/test/free-port';
 import { remoteServer } from '@focus/server/test/remote-server';
 import { startServerProcess } from '@focus/server/test/server-process';
 import { test as base, expect } from '@playwright/test';
 
 export { expect };
-
-export async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
 
 export const test = base.extend({
   /** The real server on the real clock, serving the built web client. */

@@ -44,7 +44,7 @@ export async function openDevice(adapters: DeviceAdapters): Promise<Device> {
   const state = await loadDeviceState(store);
   const clock = await loadCorrectedClock(store, adapters.clock);
   const api = createApi({ adapters, store, state, clock });
-  const sync = createSync({ adapters, store, state, api });
+  const sync = createSync({ adapters, store, state, api, clock });
   const timer = await watchTimer({ store, now: clock.now, reportError: adapters.reportError });
   const wakes = createEmitter();
 

@@ -13,6 +13,8 @@ export interface LocalTables {
     label: string;
     json: string;
     status: 'unsent' | 'accepted' | 'refused';
+    /** It was accepted once, and has been sent again after a restore. */
+    isReplay: Generated<boolean>;
     answeredAt: Instant | null;
     reason: string | null;
   };

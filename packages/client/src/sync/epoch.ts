@@ -20,7 +20,7 @@ export async function noticeRestore(
     await writeValue(tx, 'epoch', epochs.received);
     await tx.db
       .updateTable('outbox')
-      .set({ status: 'unsent' })
+      .set({ status: 'unsent', isReplay: true })
       .where('status', '=', 'accepted')
       .execute();
     await tx.db.updateTable('pending_writes').set({ acceptedVersion: null }).execute();

@@ -15,7 +15,7 @@ import type { Db } from '../store/schema.ts';
 import type { Store, StoreTransaction } from '../store/store.ts';
 import { noticeRestore, readEpoch } from './epoch.ts';
 
-const KEEP_ACCEPTED_MS = 30 * DAY_MS;
+export const KEEP_ACCEPTED_MS = 30 * DAY_MS;
 
 /** Sends the outbox in order, batch by batch, until it is empty. */
 export async function pushOutbox(parts: {
@@ -27,9 +27,10 @@ export async function pushOutbox(parts: {
   const { store, api, signal, onRefused } = parts;
 
   for (;;) {
-    const changes = await nextBatch(store.db);
-    if (changes.length === 0) return;
+    const batch = await nextBatch(store.db);
+    if (batch.length === 0) return;
 
+    const changes = batch.map(({ json }): unknown => JSON.parse(json));
     const epoch = await readEpoch(store.db);
     const reply = await api.callTimed<PushReply>({
       path: '/api/sync/push',
@@ -39,29 +40,26 @@ export async function pushOutbox(parts: {
     if (await noticeRestore(store, { sent: epoch, received: reply.epoch })) continue;
 
     await store.write((tx) => recordReply(tx, reply));
-    for (const result of reply.results) {
-      if (result.status === 'refused') onRefused(result.reason);
+    for (const [index, result] of reply.results.entries()) {
+      if (result.status === 'refused' && !batch[index]?.isReplay) onRefused(result.reason);
     }
   }
 }
 
-async function nextBatch(db: Db): Promise<unknown[]> {
+async function nextBatch(db: Db) {
   const unsent = await db
     .selectFrom('outbox')
-    .select('json')
+    .select(['json', 'isReplay'])
     .where('status', '=', 'unsent')
     .orderBy('sequence')
     .limit(MAX_CHANGES_PER_PUSH)
     .execute();
 
-  const batch: unknown[] = [];
   let length = 0;
-  for (const { json } of unsent) {
+  return unsent.filter(({ json }, index) => {
     length += json.length;
-    if (length > MAX_CHANGE_LENGTH && batch.length > 0) break;
-    batch.push(JSON.parse(json));
-  }
-  return batch;
+    return index === 0 || length <= MAX_CHANGE_LENGTH;
+  });
 }
 
 async function recordReply(

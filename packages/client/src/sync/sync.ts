@@ -2,6 +2,7 @@ import { STATUS_UPDATE_NEEDED, type Alert, type LiveMessage } from '@focus/domai
 
 import type { DeviceAdapters } from '../adapters.ts';
 import type { Api } from '../api/api.ts';
+import type { CorrectedClock } from '../api/corrected-clock.ts';
 import { ApiError, hasStatus, OfflineError } from '../api/errors.ts';
 import { saveAccount, type DeviceStateStore } from '../device-state.ts';
 import { createEmitter, type Emitter } from '../emitter.ts';
@@ -13,6 +14,7 @@ import { readEpoch } from './epoch.ts';
 import { openLiveSocket } from './live-socket.ts';
 import { pullOnce } from './pull.ts';
 import { pushOutbox } from './push.ts';
+import { retryRefusedReplays } from './retry-replays.ts';
 
 export interface Sync {
   /** Pushes and pulls until the device and the server agree. Rejects if that fails. */
@@ -32,12 +34,15 @@ export function createSync(parts: {
   store: Store;
   state: DeviceStateStore;
   api: Api;
+  clock: CorrectedClock;
 }): Sync {
-  const { adapters, store, state, api } = parts;
+  const { adapters, store, state, api, clock } = parts;
   const refusals = createEmitter<string>();
   const alerts = createEmitter<Alert>();
   const roundRetry = createBackOff(soon);
   const socketRetry = createBackOff(soon);
+  const retryReplays = () =>
+    retryRefusedReplays(store, { now: clock.now(), newId: adapters.newId });
 
   let running: AbortController | undefined;
   let closeSocket: (() => void) | undefined;
@@ -84,6 +89,8 @@ export function createSync(parts: {
   }
 
   async function runRound(signal: AbortSignal) {
+    await retryReplays();
+
     // Pushing between pages keeps a timer from waiting behind a long download.
     do await pushOutbox({ store, api, signal, onRefused: refusals.emit });
     while (!(await pullOnce({ store, api, signal })));
@@ -113,7 +120,8 @@ export function createSync(parts: {
       case 'heartbeat':
         return (
           message.epoch === (await readEpoch(store.db)) &&
-          !isBehind(await readCursors(store.db), message.versions)
+          !isBehind(await readCursors(store.db), message.versions) &&
+          !(await retryReplays())
         );
       case 'accessChanged':
         return false;

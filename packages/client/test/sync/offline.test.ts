@@ -97,6 +97,7 @@ test('a change that the server cannot read stays queued, and asks for an update'
   const phone = await aDevice();
   await goOffline(phone);
   await aBoardWithCard(phone);
+  await Promise.allSettled([phone.sync.now()]);
   await phone.adapters.database.all(
     `update outbox set json = json_set(json, '$.schemaVersion', 0)`,
     [],

@@ -9,6 +9,7 @@ export const sync = [
     at text not null,
     label text not null,
     status text not null,
+    isReplay integer not null default 0,
     answeredAt text,
     reason text,
     json text not null
