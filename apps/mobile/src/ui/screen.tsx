@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HStack } from './layout';
 import { READABLE_WIDTH, space, typeScale } from './tokens';
+import { usePageTitle } from './use-page-title';
 
 /** What the navigator around a screen adds to it. */
 export const ScreenFrame = createContext<{ isAboveTabs: boolean; status?: ReactNode }>({
@@ -36,6 +37,8 @@ export function Screen({
   children,
 }: Props) {
   const { isAboveTabs, status } = use(ScreenFrame);
+  usePageTitle(title);
+
   const { left, right, bottom } = useSafeAreaInsets();
   const safeArea = { marginLeft: left, marginRight: right, marginBottom: isAboveTabs ? 0 : bottom };
 

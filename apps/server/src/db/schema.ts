@@ -1,6 +1,7 @@
 import type { Rows } from '@focus/domain';
 
 import type { AccountServerTables } from '../accounts/tables.ts';
+import type { ImportServerTables } from '../imports/tables.ts';
 import type { MemberServerTables } from '../members/tables.ts';
 import type { PushServerTables } from '../push/tables.ts';
 import type { SyncServerTables } from '../sync/tables.ts';
@@ -11,6 +12,7 @@ export interface Database
   extends
     Rows,
     AccountServerTables,
+    ImportServerTables,
     MemberServerTables,
     PushServerTables,
     SyncServerTables,

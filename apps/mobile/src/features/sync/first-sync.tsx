@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,7 +10,10 @@ import { useColors } from '../../ui/theme';
 export function FirstSync() {
   const { sync } = useDevice();
   const isOffline = useDeviceState((state) => state.connection === 'offline');
+  const isExpired = useDeviceState((state) => state.account?.isExpired);
   const colors = useColors();
+
+  if (isExpired) return <Redirect href="/sign-in" />;
 
   if (isOffline) {
     return (
