@@ -7,7 +7,7 @@ import type { SyncTransaction } from '../sync/transaction.ts';
 
 export async function createWorkspace(tx: SyncTransaction, user: User): Promise<void> {
   const workspaceId = randomUUID();
-  const { id: userId, displayName, email, timeZone } = user;
+  const { email, timeZone } = user;
 
   await insertRows(tx, 'workspaces', [
     {
@@ -28,7 +28,18 @@ export async function createWorkspace(tx: SyncTransaction, user: User): Promise<
       createdAt: tx.now,
     },
   ]);
+  await addOwner(tx, workspaceId, user);
+}
+
+export async function addOwner(
+  tx: SyncTransaction,
+  workspaceId: string,
+  user: User,
+): Promise<void> {
+  const { id: userId, displayName, email } = user;
+
   await insertRows(tx, 'owners', [
     { id: ownerId(workspaceId, userId), workspaceId, userId, displayName, email, joinedAt: tx.now },
   ]);
+  tx.publish({ type: 'accessChanged', userId });
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature.ts';
+import { ownerRoutes } from './owner-routes.ts';
 import { billingPolicies } from './policies.ts';
 
-export const billing: Feature = { policies: billingPolicies };
+export const billing: Feature = { policies: billingPolicies, routes: ownerRoutes };

@@ -1,5 +1,6 @@
-import type { ProjectTerms } from '@focus/domain';
+import { personRateId, type ProjectTerms } from '@focus/domain';
 
+import { invalid, notAllowed } from '../http/refusal.ts';
 import type { Policies, WriteContext } from '../sync/policy.ts';
 import { requireInWorkspace, requireOwner } from './ownership.ts';
 
@@ -27,6 +28,18 @@ export const billingPolicies: Policies = {
       fields: ['clientId', 'hourlyRate'],
       check: (context, _before, after) => checkClient(context, after),
     },
+  },
+
+  person_rates: {
+    authorize: byOwners,
+    async create({ db }, rate) {
+      if (rate.id !== personRateId(rate.projectId, rate.userId)) {
+        throw invalid('A person has one rate on a project.');
+      }
+      await requireInWorkspace(db, rate.workspaceId, { table: 'projects', id: rate.projectId });
+      return rate;
+    },
+    update: { fields: ['hourlyRate'] },
   },
 
   clients: {
@@ -66,7 +79,13 @@ export const billingPolicies: Policies = {
         'logo',
         'invoicePrefix',
         'nextInvoiceNumber',
+        'isNumberConfirmed',
       ],
+      check(_context, before, after) {
+        if (before.isNumberConfirmed && !after.isNumberConfirmed) {
+          throw notAllowed('Only restoring a backup puts the next invoice number in doubt.');
+        }
+      },
     },
   },
 };

@@ -1,11 +1,12 @@
-import type { Member } from '@focus/domain';
+import { BOARD_NEEDS_AN_ADMIN, type Member } from '@focus/domain';
 
 import { requireOwner } from '../billing/ownership.ts';
 import { notAllowed } from '../http/refusal.ts';
 import type { Policies, WriteContext } from '../sync/policy.ts';
 import { findRow } from '../sync/rows.ts';
 import { memberRow } from './add-member.ts';
-import { endProjectAccess, grantProjectAccess } from './project-access.ts';
+import { grantProjectAccess } from './project-access.ts';
+import { releaseMember } from './release-member.ts';
 import { requireAdmin } from './roles.ts';
 
 export const memberPolicies: Policies = {
@@ -15,7 +16,7 @@ export const memberPolicies: Policies = {
     },
     create: seatFounder,
     update: { fields: ['role'], check: (context, member) => requireAdmin(context, member.boardId) },
-    delete: endProjectAccess,
+    delete: releaseMember,
     async afterWrite(context, { before, after }) {
       if (before) await requireAnAdmin(context, before.boardId);
       else if (after) await grantProjectAccess(context, after.boardId);
@@ -34,9 +35,7 @@ async function seatFounder(context: WriteContext, { boardId }: Member): Promise<
 }
 
 async function requireAnAdmin(context: WriteContext, boardId: string): Promise<void> {
-  if (!(await hasAdmin(context, boardId))) {
-    throw notAllowed('A board needs an admin. Make someone else an admin first.');
-  }
+  if (!(await hasAdmin(context, boardId))) throw notAllowed(BOARD_NEEDS_AN_ADMIN);
 }
 
 async function hasAdmin({ db }: WriteContext, boardId: string): Promise<boolean> {

@@ -30,3 +30,17 @@ export async function endProjectAccess(
 
   tx.publish({ type: 'accessChanged', userId: member.userId });
 }
+
+/** Gives a former owner the standing of a removed member on each of the workspace's projects. */
+export async function endOwnerAccess(
+  tx: SyncTransaction,
+  { workspaceId, userId }: { workspaceId: string; userId: string },
+): Promise<void> {
+  await sql`
+    insert into project_access ("userId", "projectId", "boardId", "removedAt")
+    select ${userId}, id, "workspaceId", ${tx.now} from projects where "workspaceId" = ${workspaceId}
+    on conflict ("userId", "projectId", "boardId") do update set "removedAt" = excluded."removedAt"
+  `.execute(tx.db);
+
+  tx.publish({ type: 'accessChanged', userId });
+}

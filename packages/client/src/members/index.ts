@@ -1,1 +1,3 @@
+export * from './invitations.ts';
+export * from './member-actions.ts';
 export * from './member-queries.ts';

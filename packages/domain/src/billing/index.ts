@@ -1,3 +1,5 @@
+export * from './defaults.ts';
+export * from './forms.ts';
 export * from './money.ts';
 export * from './pricing.ts';
 export * from './rates.ts';

@@ -1,3 +1,6 @@
+import type { Type } from 'arktype';
+
+import { type } from '../fields.ts';
 import type { Decimal } from './money.ts';
 
 export type DecimalMark = '.' | ',';
@@ -21,4 +24,9 @@ export function readTypedDecimal(typed: string, decimalMark: DecimalMark): Decim
   const [, sign = '', groups = '', fraction] = match;
   const whole = groups.replace(/\D/g, '').replace(/^0+/, '') || '0';
   return fraction ? `${sign}${whole}.${fraction}` : `${sign}${whole}`;
+}
+
+/** A form field that reads typed text as a number. Text that is no number gets the schema's message. */
+export function typedDecimal(decimalMark: DecimalMark, schema: Type<Decimal>) {
+  return type('string').pipe((typed) => readTypedDecimal(typed, decimalMark) ?? '', schema);
 }

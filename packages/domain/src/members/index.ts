@@ -1,1 +1,3 @@
 export * from './records.ts';
+export * from './requests.ts';
+export * from './roles.ts';

@@ -1,0 +1,54 @@
+import { billingScope, OwnerRemoval, userScope } from '@focus/domain';
+
+import { authenticate } from '../accounts/authenticate.ts';
+import type { App } from '../http/create-http-app.ts';
+import { notAllowed } from '../http/refusal.ts';
+import { endOwnerAccess } from '../members/project-access.ts';
+import { closeInvitations } from '../members/withdraw-invitations.ts';
+import type { Services } from '../services.ts';
+import { deleteRows, findRow } from '../sync/rows.ts';
+import { transact, type SyncTransaction } from '../sync/transaction.ts';
+import { createWorkspace } from './create-workspace.ts';
+import { requireOwner } from './ownership.ts';
+
+export function ownerRoutes(app: App, services: Services): void {
+  app.post('/api/owners/remove', { schema: { body: OwnerRemoval } }, async (request) => {
+    const { userId } = await authenticate(services, request);
+    const removal = request.body;
+
+    // Their own scope is locked too, or two workspaces could each let them go as not their last.
+    const scopes = [userScope(removal.userId), billingScope(removal.workspaceId)];
+    await transact(services, scopes, async (tx) => {
+      await requireOwner({ db: tx.db, userId }, removal.workspaceId);
+      await removeOwner(tx, removal);
+    });
+    return {};
+  });
+}
+
+async function removeOwner(tx: SyncTransaction, { workspaceId, userId }: OwnerRemoval) {
+  const owners = await tx.db
+    .selectFrom('owners')
+    .selectAll()
+    .where('workspaceId', '=', workspaceId)
+    .execute();
+  const leaving = owners.find((owner) => owner.userId === userId);
+  if (!leaving) return;
+  if (owners.length === 1) throw notAllowed('A business needs an owner. Add another one first.');
+
+  await deleteRows(tx, 'owners', [leaving]);
+  await closeInvitations(tx, 'owner_invitations', { teamId: workspaceId, invitedBy: userId });
+  await endOwnerAccess(tx, leaving);
+  await ensureAWorkspace(tx, userId);
+}
+
+/** Everyone owns a workspace, so that a new board or client always has somewhere to go. */
+async function ensureAWorkspace(tx: SyncTransaction, userId: string): Promise<void> {
+  const owned = await tx.db
+    .selectFrom('owners')
+    .select('id')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  const user = await findRow(tx.db, 'users', userId);
+  if (user && !owned) await createWorkspace(tx, user);
+}

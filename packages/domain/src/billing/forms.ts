@@ -1,0 +1,71 @@
+import { normalizeEmail } from '../accounts/sign-in.ts';
+import { Email, Id, MAX_NAME_LENGTH, Name, requiredText, type } from '../fields.ts';
+import { Percent, Rate } from './money.ts';
+import { Client, Project, Workspace } from './records.ts';
+import { readTypedDecimal, typedDecimal, type DecimalMark } from './typed-decimal.ts';
+
+const Trimmed = type('string').pipe((typed) => typed.trim());
+
+/** Anything but digits becomes a number that every whole-number field refuses. */
+const TypedDigits = Trimmed.pipe((typed) => (/^\d+$/.test(typed) ? Number(typed) : -1));
+
+/** Left blank, it is null. */
+export const TypedOptionalEmail = type('string').pipe(
+  (typed) => (typed.trim() === '' ? null : normalizeEmail(typed)),
+  Email.or('null').configure({ message: 'Enter an email address such as name@example.com' }),
+);
+
+/** Left blank, it is null, and the next rate in the order applies. */
+export function typedOptionalRate(decimalMark: DecimalMark) {
+  return type('string').pipe(
+    (typed) => (typed.trim() === '' ? null : (readTypedDecimal(typed, decimalMark) ?? '')),
+    Rate.or('null').configure({ message: 'Enter a rate of 0 or more, or leave it blank' }),
+  );
+}
+
+export function clientForm(decimalMark: DecimalMark) {
+  return Client.omit('id', 'workspaceId', 'archivedAt').merge({
+    name: Trimmed.to(Name),
+    billingEmail: TypedOptionalEmail,
+    defaultRate: typedDecimal(decimalMark, Rate),
+    taxPct: typedDecimal(decimalMark, Percent),
+    paymentTermsDays: TypedDigits.to(Client.get('paymentTermsDays')),
+  });
+}
+export type ClientFormValues = ReturnType<typeof clientForm>['inferIn'];
+export type ClientDetails = ReturnType<typeof clientForm>['infer'];
+
+export function projectForm(decimalMark: DecimalMark) {
+  const rate = typedOptionalRate(decimalMark);
+
+  return Project.pick('color', 'isBillable').merge({
+    name: Trimmed.to(Name),
+    clientId: Id.or('null'),
+    hourlyRate: rate,
+    /** By user id. */
+    personRates: type({ '[string]': rate }),
+  });
+}
+export type ProjectFormValues = ReturnType<typeof projectForm>['inferIn'];
+export type ProjectDetails = ReturnType<typeof projectForm>['infer'];
+
+export const BusinessNameForm = type({
+  businessName: Trimmed.to(requiredText(MAX_NAME_LENGTH, 'Enter the name that you trade under')),
+  address: Workspace.get('address'),
+  taxId: Workspace.get('taxId'),
+  paymentInstructions: Workspace.get('paymentInstructions'),
+});
+
+export const NumberingForm = type({
+  invoicePrefix: Workspace.get('invoicePrefix'),
+  nextInvoiceNumber: TypedDigits.to(Workspace.get('nextInvoiceNumber')),
+});
+
+/** A form saves only these, so that it never undoes what someone else changed while it was open. */
+export function fieldsChangedFrom<Values extends object>(opened: Values, saved: Values) {
+  const changed: Partial<Values> = {};
+  for (const field in saved) {
+    if (saved[field] !== opened[field]) changed[field] = saved[field];
+  }
+  return changed;
+}
