@@ -1,5 +1,6 @@
+import { pickLogo } from './pick-logo';
 import type { BillingAdapters } from './types';
 
 export function createBillingAdapters(): BillingAdapters {
-  return {};
+  return { pickLogo };
 }

@@ -1,1 +1,4 @@
-export type BillingAdapters = object;
+export interface BillingAdapters {
+  /** A picture from the library, as a data URL that fits a workspace. Null if the user cancels. */
+  pickLogo: () => Promise<string | null>;
+}

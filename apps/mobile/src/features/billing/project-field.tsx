@@ -1,0 +1,50 @@
+import { ownedWorkspaces, projectList } from '@focus/client';
+
+import { useQuery } from '../../data/use-query';
+import type { FieldProps } from '../../ui/field';
+import { ProjectDot } from '../../ui/tag';
+import { NewProjectSheet } from './new-project-sheet';
+import { SelectOrAddField } from './select-or-add-field';
+
+/** Picks one of the projects on which the person can record time, or makes a new one. */
+export function ProjectField({
+  value,
+  onChange,
+  workspaceId,
+  ...field
+}: Partial<FieldProps> & {
+  value: string | null | undefined;
+  onChange: (projectId: string) => unknown;
+  /** Offers only this workspace's projects. */
+  workspaceId?: string;
+  placeholder?: string;
+  disabled?: boolean;
+}) {
+  const owned = useQuery(ownedWorkspaces()) ?? [];
+  const mayAdd = workspaceId === undefined || owned.some(({ id }) => id === workspaceId);
+
+  const projects = useQuery(projectList()) ?? [];
+  const choices = projects
+    .filter((project) => workspaceId === undefined || project.workspaceId === workspaceId)
+    .filter((project) => project.id === value || (project.isOpenToMe && !project.archivedAt))
+    .map((project) => ({
+      value: project.id,
+      label: project.name,
+      detail: project.clientName ?? undefined,
+      leading: <ProjectDot color={project.color} />,
+    }));
+
+  return (
+    <SelectOrAddField
+      label="Project"
+      {...field}
+      choices={choices}
+      value={value ?? undefined}
+      onChange={onChange}
+      addLabel={mayAdd ? 'New project' : undefined}
+      renderAddSheet={(close) => (
+        <NewProjectSheet workspaceId={workspaceId} onCreated={onChange} onClose={close} />
+      )}
+    />
+  );
+}

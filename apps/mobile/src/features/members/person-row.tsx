@@ -1,0 +1,27 @@
+import type { Member } from '@focus/domain';
+import type { ReactNode } from 'react';
+
+import { useUserId } from '../../data/app-context';
+import { Avatar } from '../../ui/avatar';
+import { LinkRow, Row } from '../../ui/row';
+
+/** A board's member or a workspace's owner. */
+export function PersonRow({
+  person,
+  trailing,
+  onPress,
+}: {
+  person: Pick<Member, 'userId' | 'displayName' | 'email'>;
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}) {
+  const isMe = person.userId === useUserId();
+  const content = {
+    title: isMe ? `${person.displayName} (you)` : person.displayName,
+    subtitle: person.email,
+    leading: <Avatar person={person} size={40} />,
+    trailing,
+  };
+
+  return onPress ? <LinkRow {...content} onPress={onPress} /> : <Row {...content} />;
+}
