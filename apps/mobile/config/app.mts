@@ -22,6 +22,7 @@ export function createAppConfig(assets: string): ExpoConfig {
     icon: `${assets}/icon.png`,
     userInterfaceStyle: 'automatic',
     platforms: ['android', 'ios', 'web'],
+    extra: { eas: { projectId: process.env.EAS_PROJECT_ID } },
     ios: {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
@@ -29,6 +30,7 @@ export function createAppConfig(assets: string): ExpoConfig {
     },
     android: {
       package: APP_ID,
+      googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
       // A copy of the database on another phone would have no token, and would repeat the outbox.
       allowBackup: false,
       adaptiveIcon: {
