@@ -1,8 +1,7 @@
-import { sql } from 'kysely';
-
 import type { Dependencies } from './dependencies.ts';
 import { features } from './features.ts';
 import { createHttpApp } from './http/create-http-app.ts';
+import { healthRoute } from './http/health-route.ts';
 import { serveWebClient } from './http/web-client.ts';
 import { closeServices, openServices } from './services.ts';
 import { syncRoutes } from './sync/routes.ts';
@@ -13,11 +12,7 @@ export async function buildApp(dependencies: Dependencies) {
   const app = await createHttpApp(dependencies);
   app.addHook('onClose', () => closeServices(services));
 
-  app.get('/healthz', { logLevel: 'warn' }, async () => {
-    await sql`select 1`.execute(services.db);
-    return { status: 'ok' };
-  });
-
+  healthRoute(app, services);
   await syncRoutes(app, services, features);
   for (const feature of features) {
     await feature.routes?.(app, services);

@@ -1,9 +1,10 @@
 import type { Clock } from '@focus/domain';
 import type { FastifyBaseLogger } from 'fastify';
-import { pino } from 'pino';
 
 import type { Config } from './config.ts';
 import { createDirectoryStore, type FileStore } from './files/file-store.ts';
+import { createErrorReporter } from './http/error-reporter.ts';
+import { createLogger } from './http/logger.ts';
 import { createSmtpMailer, type Mailer } from './mail/mailer.ts';
 import { createExpoPushSender } from './push/expo-push-sender.ts';
 import type { PushSender } from './push/push-sender.ts';
@@ -21,7 +22,7 @@ export interface Dependencies {
 }
 
 export function createDependencies(config: Config): Dependencies {
-  const logger = pino({ level: config.LOG_LEVEL });
+  const logger = createLogger(config);
 
   return {
     config,
@@ -30,6 +31,6 @@ export function createDependencies(config: Config): Dependencies {
     mailer: createSmtpMailer(config),
     files: createDirectoryStore(config.FILES_DIR),
     pushSender: createExpoPushSender(config),
-    reportError: (error) => logger.error({ err: error }, 'Unexpected error'),
+    reportError: createErrorReporter(config, logger),
   };
 }

@@ -21,7 +21,7 @@ export async function startTestServer({ clock = createTestClock(), settings = {}
   await administer(`alter database ${database} set synchronous_commit = off`);
   const inbox = await startTestInbox();
 
-  const config = readConfig({
+  const allSettings = {
     DATABASE_URL: urlOfDatabase(database),
     TOKEN_SECRET: randomUUID(),
     PUBLIC_URL: 'http://localhost',
@@ -30,8 +30,13 @@ export async function startTestServer({ clock = createTestClock(), settings = {}
     FILES_DIR: await mkdtemp(path.join(tmpdir(), 'focus-files-')),
     LOG_LEVEL: 'error',
     PORT: '0',
+    // Hundreds of people sign in from one address, on a clock that stands still.
+    HOURLY_CODES_PER_ADDRESS: '100000',
+    DAILY_GUESSES_PER_ADDRESS: '100000',
+    HOURLY_SIGN_IN_REQUESTS_PER_SOURCE: '100000',
     ...settings,
-  });
+  };
+  const config = readConfig(allSettings);
   const pushSender = createRecordingPushSender();
   const dependencies = { ...createDependencies(config), clock, pushSender };
   const { app, services } = await buildApp(dependencies);
@@ -45,6 +50,7 @@ export async function startTestServer({ clock = createTestClock(), settings = {}
 
   return {
     url,
+    settings: allSettings,
     app,
     dependencies,
     services,

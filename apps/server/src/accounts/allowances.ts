@@ -9,7 +9,7 @@ const MAILS_PER_DAY = { invitation: 100, invoice: 300 };
 
 type MailKind = keyof typeof MAILS_PER_DAY;
 
-interface Allowance {
+export interface Allowance {
   kind: string;
   /** Whose allowance it is: a user's id, or the keyed hash of an address. */
   holder: string;

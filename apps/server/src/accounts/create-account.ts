@@ -4,9 +4,14 @@ import { DEFAULT_TIMER_SETTINGS, MAX_NAME_LENGTH, type User } from '@focus/domai
 import { sql } from 'kysely';
 
 import { createWorkspace } from '../billing/create-workspace.ts';
+import type { Db } from '../db/connect.ts';
 import type { Services } from '../services.ts';
 import { insertRows } from '../sync/rows.ts';
 import { transact } from '../sync/transaction.ts';
+
+export function findAccount(db: Db, email: string): Promise<User | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
 
 /** Call this only for an address whose owner has just proved it. */
 export function findOrCreateAccount(
@@ -16,11 +21,7 @@ export function findOrCreateAccount(
 ): Promise<User> {
   return transact(services, [], async (tx) => {
     await sql`select pg_advisory_xact_lock(hashtext(${email}))`.execute(tx.db);
-    const known = await tx.db
-      .selectFrom('users')
-      .selectAll()
-      .where('email', '=', email)
-      .executeTakeFirst();
+    const known = await findAccount(tx.db, email);
     if (known) return known;
 
     const user = {

@@ -1,16 +1,29 @@
 import { randomUUID } from 'node:crypto';
 
+import type { DeviceDetails, SignedInDevice } from '@focus/domain';
+
+import type { Db } from '../db/connect.ts';
 import { notSignedIn } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import type { Caller } from './authenticate.ts';
 import type { Grant } from './tokens.ts';
 
+export function listDevices(db: Db, userId: string): Promise<SignedInDevice[]> {
+  return db
+    .selectFrom('devices')
+    .select(['id', 'name', 'signedInAt', 'lastSeenAt'])
+    .where('userId', '=', userId)
+    .orderBy('lastSeenAt', 'desc')
+    .execute();
+}
+
 export async function signInDevice(
   { db, now }: Services,
   userId: string,
-  name: string,
+  device: DeviceDetails,
 ): Promise<Grant> {
   const id = randomUUID();
+  const name = device.refreshTokenIn === 'cookie' ? `Browser on ${device.name}` : device.name;
   await db
     .insertInto('devices')
     .values({ id, userId, name, usedGeneration: 0, signedInAt: now(), lastSeenAt: now() })

@@ -1,17 +1,30 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { addMs, CODE_LENGTH, CODE_LIFETIME_MS, MINUTE_MS } from '@focus/domain';
 
 import { invalid, Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { keyedHash, limitCodesFor, limitGuessesFor } from './sign-in-limits.ts';
 
 const MAX_ATTEMPTS = 5;
 
-/** Mails a new code, which replaces any earlier one for the address. */
+interface MailedCode {
+  email: string;
+  code: string;
+}
+
+const hashCode = (services: Services, { email, code }: MailedCode) =>
+  keyedHash(services, `${email} ${code}`);
+
+const codeIsGone = () => invalid('That code no longer works. Ask for a new one.');
+
+/** Mails a new code, which replaces any earlier one. It never looks whether the account exists. */
 export async function sendCode(services: Services, email: string): Promise<void> {
+  await limitCodesFor(services, email);
+
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const stored = {
-    codeHash: hashCode(services, email, code),
+    codeHash: hashCode(services, { email, code }),
     expiresAt: addMs(services.now(), CODE_LIFETIME_MS),
     attempts: 0,
   };
@@ -38,29 +51,31 @@ export async function sendCode(services: Services, email: string): Promise<void>
   }
 }
 
-/** Uses the code up, or throws. */
-export async function redeemCode(services: Services, email: string, code: string): Promise<void> {
-  // Counting before comparing holds parallel guesses to the limit too.
+/** Throws unless the code is right. It stays usable until `spendCode`. */
+export async function checkCode(services: Services, typed: MailedCode): Promise<void> {
+  // Counting before comparing holds parallel guesses to the limits too.
   const counted = await services.db
     .updateTable('sign_in_codes')
     .set((row) => ({ attempts: row('attempts', '+', 1) }))
-    .where('email', '=', email)
+    .where('email', '=', typed.email)
     .where('attempts', '<', MAX_ATTEMPTS)
     .where('expiresAt', '>', services.now())
-    .returning('email')
+    .returning('codeHash')
     .executeTakeFirst();
-  if (!counted) throw invalid('That code no longer works. Ask for a new one.');
+  if (!counted) throw codeIsGone();
+  await limitGuessesFor(services, typed.email);
 
-  const redeemed = await services.db
-    .deleteFrom('sign_in_codes')
-    .where('email', '=', email)
-    .where('codeHash', '=', hashCode(services, email, code))
-    .returning('email')
-    .executeTakeFirst();
-  if (!redeemed) throw invalid('That code is not right. Check the email and try again.');
+  if (counted.codeHash !== hashCode(services, typed)) {
+    throw invalid('That code is not right. Check the email and try again.');
+  }
 }
 
-/** Keyed, since a plain hash of six digits is undone by trying them all. */
-function hashCode({ config }: Services, email: string, code: string): string {
-  return createHmac('sha256', config.TOKEN_SECRET).update(`${email} ${code}`).digest('hex');
+/** Of two requests with the right code, only one gets past this. */
+export async function spendCode(services: Services, typed: MailedCode): Promise<void> {
+  await services.db
+    .deleteFrom('sign_in_codes')
+    .where('email', '=', typed.email)
+    .where('codeHash', '=', hashCode(services, typed))
+    .returning('email')
+    .executeTakeFirstOrThrow(codeIsGone);
 }

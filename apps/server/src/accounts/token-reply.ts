@@ -1,11 +1,9 @@
-import { SECOND_MS, type DeviceDetails, type TokenReply } from '@focus/domain';
+import type { DeviceDetails, TokenReply } from '@focus/domain';
 import type { FastifyReply } from 'fastify';
 
 import type { Services } from '../services.ts';
-import { REFRESH_LIFETIME_MS, type Grant } from './tokens.ts';
-
-export const REFRESH_COOKIE = 'refresh_token';
-export const REFRESH_PATH = '/api/auth/refresh';
+import { setRefreshCookies } from './refresh-cookies.ts';
+import type { Grant } from './tokens.ts';
 
 /** Issues a grant's tokens, and puts the refresh token where the device keeps it. */
 export async function replyWithTokens(
@@ -17,12 +15,6 @@ export async function replyWithTokens(
   const serverTime = services.now();
   if (grant.refreshTokenIn === 'body') return { accessToken, refreshToken, serverTime };
 
-  void reply.setCookie(REFRESH_COOKIE, refreshToken, {
-    path: REFRESH_PATH,
-    httpOnly: true,
-    sameSite: 'strict',
-    secure: services.config.PUBLIC_URL.startsWith('https:'),
-    maxAge: REFRESH_LIFETIME_MS / SECOND_MS,
-  });
+  setRefreshCookies(reply, services.config, refreshToken);
   return { accessToken, serverTime };
 }

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../calendar/instants.ts';
-import { Email, Name, TimeZone, type, type Instant } from '../fields.ts';
+import { Email, Id, Name, TimeZone, type, type Instant } from '../fields.ts';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -24,11 +24,21 @@ export const DeviceDetails = type({
 });
 export type DeviceDetails = typeof DeviceDetails.infer;
 
-export const CodeSignIn = type({
-  email: TypedEmail,
-  code: Code,
+export const SignInRequest = type({
   device: DeviceDetails,
+  /** Whose unsent work the device holds. Anyone else is refused with `OTHER_PERSON`. */
+  'onlyAs?': Id,
 });
+export type SignInRequest = typeof SignInRequest.infer;
+
+export const OTHER_PERSON = 'otherPerson';
+
+export const CodeSignIn = SignInRequest.merge({ email: TypedEmail, code: Code });
+
+export const REFRESH_PATH = '/api/auth/refresh';
+
+/** Holds the end of a browser's refresh token. The page deletes it to sign out. */
+export const REFRESH_TAIL_COOKIE = 'refresh_token_tail';
 
 /** A browser sends no token: its cookie does. */
 export const RefreshRequest = type({ 'refreshToken?': 'string <= 1000' });
