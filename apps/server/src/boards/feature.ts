@@ -1,4 +1,9 @@
 import type { Feature } from '../feature.ts';
-import { boardPolicies } from './policies.ts';
+import { boardPolicies } from './board-policies.ts';
+import { cardPolicies } from './card-policies.ts';
+import { purgeTrash } from './trash.ts';
 
-export const boards: Feature = { policies: boardPolicies };
+export const boards: Feature = {
+  policies: { ...boardPolicies, ...cardPolicies },
+  jobs: [purgeTrash],
+};

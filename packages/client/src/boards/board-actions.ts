@@ -4,12 +4,13 @@ import {
   InputError,
   memberId,
   positionAfter,
+  type Board,
 } from '@focus/domain';
 
 import { newProjectEdits } from '../billing/new-project.ts';
 import { ownedWorkspaces } from '../billing/workspaces.ts';
 import type { Device } from '../device.ts';
-import { create, type Edit } from '../store/edits.ts';
+import { create, remove, update, type Edit } from '../store/edits.ts';
 import { requireRow } from '../store/rows.ts';
 
 interface NewBoard {
@@ -56,6 +57,21 @@ export async function createBoard(device: Device, board: NewBoard): Promise<stri
     ];
   });
   return boardId;
+}
+
+export function editBoard(
+  device: Device,
+  boardId: string,
+  fields: Partial<Pick<Board, 'name' | 'shelfDaysAhead' | 'doneColumnId' | 'projectId'>>,
+) {
+  return device.change('Edit board', [
+    update('boards', boardId, { ...fields, name: fields.name?.trim() }),
+  ]);
+}
+
+/** For good, and for everyone. Its project and the time recorded on it stay. */
+export function deleteBoard(device: Device, boardId: string) {
+  return device.change('Delete board', [remove('boards', boardId)]);
 }
 
 function defaultColumns(device: Device, boardId: string): Edit[] {

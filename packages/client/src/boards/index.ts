@@ -1,5 +1,12 @@
 export * from './board-actions.ts';
 export * from './board-queries.ts';
 export * from './card-actions.ts';
+export * from './card-counts.ts';
+export { filteredFields, NO_CARD_FILTER, type CardFilter } from './card-filter.ts';
+export type { CardDestination } from './card-placement.ts';
 export * from './card-queries.ts';
+export * from './card-search.ts';
+export * from './column-actions.ts';
+export { dueCards, type DueCard } from './due-cards.ts';
+export * from './resort-warning.ts';
 export * from './subtasks.ts';

@@ -1,7 +1,7 @@
-import { positionAfter } from '@focus/domain';
+import { moveToIndex, positionAfter, type Subtask } from '@focus/domain';
 
 import type { Device } from '../device.ts';
-import { create, update } from '../store/edits.ts';
+import { create, remove, update } from '../store/edits.ts';
 import { query, rowsWhere } from '../store/query.ts';
 import { requireRow } from '../store/rows.ts';
 
@@ -48,5 +48,28 @@ export function tickSubtask(device: Device, subtaskId: string, isDone: boolean):
       doneAt: isDone ? device.now() : null,
       doneBy: isDone ? userId : null,
     }),
+  ]);
+}
+
+export function renameSubtask(device: Device, subtaskId: string, title: string) {
+  return device.change('Rename subtask', [update('subtasks', subtaskId, { title: title.trim() })]);
+}
+
+export function moveSubtask(device: Device, subtaskId: string, index: number) {
+  return device.change('Move subtask', async (reader) => {
+    const { cardId } = await requireRow(reader.db, 'subtasks', subtaskId);
+    const placed = moveToIndex(subtaskId, index, await cardSubtasks(cardId).read(reader));
+    return placed.map(({ id, position }) => update('subtasks', id, { position }));
+  });
+}
+
+export function removeSubtask(device: Device, subtaskId: string) {
+  return device.change('Remove subtask', [remove('subtasks', subtaskId)]);
+}
+
+/** A deleted id cannot be used again, so this adds a copy. A tick on it becomes this person's. */
+export function undoRemoveSubtask(device: Device, subtask: Subtask) {
+  return device.change('Add subtask', ({ userId }) => [
+    create('subtasks', { ...subtask, id: device.newId(), doneBy: subtask.doneAt && userId }),
   ]);
 }

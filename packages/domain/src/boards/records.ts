@@ -4,13 +4,24 @@ import { Position } from './positions.ts';
 
 export const DEFAULT_COLUMN_NAMES = ['To Do', 'Doing', 'Done'];
 export const DEFAULT_SHELF_DAYS = 7;
+export const MAX_SHELF_DAYS = 14;
+export const TRASH_DAYS = 30;
+
+const MAX_TAGS = 50;
+
+export const CardTags = requiredText(50, 'Enter a tag')
+  .array()
+  .narrow(
+    (tags, context) =>
+      tags.length <= MAX_TAGS || context.reject({ message: `Use at most ${MAX_TAGS} tags` }),
+  );
 
 export const Board = type({
   id: Id,
   workspaceId: Id,
   projectId: Id,
   name: Name,
-  shelfDaysAhead: wholeNumber(1, 14),
+  shelfDaysAhead: wholeNumber(1, MAX_SHELF_DAYS),
   /** With none marked, or the marked one gone, the last column is the done column. */
   doneColumnId: Id.or('null'),
   createdAt: Instant,
@@ -36,7 +47,7 @@ export const Card = type({
   /** From 0, none, to 4, urgent. */
   priority: wholeNumber(0, 4),
   dueDate: Day.or('null'),
-  tags: requiredText(50, 'Enter a tag').array().atMostLength(50),
+  tags: CardTags,
   assigneeIds: Id.array().atMostLength(200),
   deletedAt: Instant.or('null'),
   createdAt: Instant,

@@ -37,6 +37,7 @@ create table cards (
   "createdAt" timestamptz not null
 );
 create index on cards ("boardId");
+create index on cards ("deletedAt") where "deletedAt" is not null;
 call make_synced('cards');
 
 create table subtasks (

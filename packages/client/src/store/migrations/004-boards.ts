@@ -32,7 +32,8 @@ export const boards = [
     createdAt text not null,
     description text not null
   )`,
-  `create index cards_by_column on cards (boardId, columnId, position, id)`,
+  `create index cards_by_column on cards (boardId, deletedAt, columnId, position, id, priority, dueDate)`,
+  `create index cards_by_due_date on cards (boardId, deletedAt, dueDate, columnId) where dueDate is not null`,
 
   `create table subtasks (
     id text primary key not null,

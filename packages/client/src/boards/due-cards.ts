@@ -1,0 +1,69 @@
+import { doneColumnOf, isCardDone, type Card, type Day } from '@focus/domain';
+import type { NotNull } from 'kysely';
+
+import { query, type ResultOf } from '../store/query.ts';
+import { listOf } from '../store/sqlite.ts';
+import { cardFields } from './watch-cards.ts';
+
+interface DueWindow {
+  /** Null reaches back to the first overdue card. */
+  from: Day | null;
+  to: Day;
+  /** Every board unless given. */
+  boardId?: string;
+}
+
+export function isDueIn({ from, to, boardId }: DueWindow) {
+  return (card: Card) =>
+    card.dueDate !== null &&
+    card.dueDate >= (from ?? '') &&
+    card.dueDate <= to &&
+    card.boardId === (boardId ?? card.boardId);
+}
+
+/** Cards that are neither done nor in the Trash, the soonest and then the most urgent first. */
+export const dueCards = ({ from, to, boardId }: DueWindow) =>
+  query({
+    key: ['dueCards', from, to, boardId],
+    watch: {
+      boards: true,
+      columns: true,
+      projects: true,
+      cards: cardFields(
+        ['title', 'dueDate', 'priority', 'columnId', 'assigneeIds'],
+        isDueIn({ from, to, boardId }),
+      ),
+    },
+    async read({ db }) {
+      const boards = await db.selectFrom('boards').select(['id', 'doneColumnId']).execute();
+      const columns = await db
+        .selectFrom('columns')
+        .select(['id', 'boardId'])
+        .orderBy('position')
+        .orderBy('id')
+        .execute();
+      const columnsOf = (id: string) => columns.filter((column) => column.boardId === id);
+      const doneIds = boards.flatMap((board) => doneColumnOf(board, columnsOf(board.id))?.id ?? []);
+
+      const cards = await db
+        .selectFrom('cards')
+        .innerJoin('boards', 'boards.id', 'cards.boardId')
+        .leftJoin('projects', 'projects.id', 'boards.projectId')
+        .select(['cards.id', 'title', 'dueDate', 'priority', 'boardId', 'columnId', 'assigneeIds'])
+        .select(['boards.name as boardName', 'doneColumnId', 'projectId', 'projects.color'])
+        .where('boardId', 'in', listOf(boardId ? [boardId] : boards.map((board) => board.id)))
+        .where('deletedAt', 'is', null)
+        .where('dueDate', '>=', from ?? '')
+        .where('dueDate', '<=', to)
+        .where('columnId', 'not in', listOf(doneIds))
+        .orderBy('dueDate')
+        .orderBy('priority', 'desc')
+        .orderBy('title')
+        .$narrowType<{ dueDate: NotNull }>()
+        .execute();
+
+      // A card whose column is gone can be showing in the done column too.
+      return cards.filter((card) => !isCardDone(card, card, columnsOf(card.boardId)));
+    },
+  });
+export type DueCard = ResultOf<typeof dueCards>[number];
