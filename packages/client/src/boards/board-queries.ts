@@ -1,5 +1,9 @@
-import { query, rowsWhere, type ResultOf } from '../store/query.ts';
+import { query, rowsWhere, type Reader, type ResultOf } from '../store/query.ts';
 import { findRow } from '../store/rows.ts';
+
+/** A board that someone has left stays on their device until the server has heard of it. */
+export const myBoardIds = ({ db, userId }: Reader) =>
+  db.selectFrom('members').select('members.boardId').where('userId', '=', userId);
 
 /** Only an owner's device knows a board's client, and `hasTerms` is true there alone. */
 export const boardList = () =>

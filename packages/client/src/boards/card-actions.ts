@@ -2,6 +2,7 @@ import { doneColumnOf, type Card } from '@focus/domain';
 
 import type { Device } from '../device.ts';
 import { create, remove, update } from '../store/edits.ts';
+import type { Reader } from '../store/query.ts';
 import { requireRow } from '../store/rows.ts';
 import { boardColumns } from './board-queries.ts';
 import {
@@ -70,13 +71,29 @@ export function moveCard(device: Device, cardId: string, destination: CardDestin
 /** Moves the card to the end of its board's done column. */
 export function completeCard(device: Device, cardId: string) {
   return device.change('Complete card', async (reader) => {
-    const card = await requireRow(reader.db, 'cards', cardId);
-    const board = await requireRow(reader.db, 'boards', card.boardId);
-    const done = doneColumnOf(board, await boardColumns(board.id).read(reader));
+    const { card, done } = await findDoneColumn(reader, cardId);
 
     if (!done || done.id === card.columnId) return [];
     return placementEdits(reader, card, { columnId: done.id });
   });
+}
+
+/** Moves a done card to the end of its board's first column that is not the done one. */
+export function reopenCard(device: Device, cardId: string) {
+  return device.change('Reopen card', async (reader) => {
+    const { card, columns, done } = await findDoneColumn(reader, cardId);
+    const open = columns.find((column) => column !== done);
+
+    if (!open || done?.id !== card.columnId) return [];
+    return placementEdits(reader, card, { columnId: open.id });
+  });
+}
+
+async function findDoneColumn(reader: Reader, cardId: string) {
+  const card = await requireRow(reader.db, 'cards', cardId);
+  const board = await requireRow(reader.db, 'boards', card.boardId);
+  const columns = await boardColumns(board.id).read(reader);
+  return { card, columns, done: doneColumnOf(board, columns) };
 }
 
 export function trashCard(device: Device, cardId: string) {

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { query, type ResultOf } from '../store/query.ts';
+import { myBoardIds } from './board-queries.ts';
 import { cardFields } from './watch-cards.ts';
 
 export const MAX_FOUND_CARDS = 100;
@@ -13,8 +14,13 @@ export const MAX_SEARCH_LENGTH = 100;
 export const searchCards = ({ text, projectId }: { text: string; projectId?: string }) =>
   query({
     key: ['searchCards', text, projectId],
-    watch: { boards: true, projects: true, cards: cardFields(['title', 'tags', 'description']) },
-    read({ db }) {
+    watch: {
+      boards: true,
+      members: true,
+      projects: true,
+      cards: cardFields(['title', 'tags', 'description']),
+    },
+    read({ db, userId }) {
       const patterns = (text.slice(0, MAX_SEARCH_LENGTH).match(/\S+/g) ?? []).map(anyCasePattern);
       const cards = db
         .selectFrom('cards')
@@ -22,6 +28,7 @@ export const searchCards = ({ text, projectId }: { text: string; projectId?: str
         .leftJoin('projects', 'projects.id', 'boards.projectId')
         .select(['cards.id', 'title', 'boardId', 'boards.name as boardName', 'projectId', 'color'])
         .select((row) => row.and(patterns.map(inTitle)).as('isInTitle'))
+        .where('boardId', 'in', myBoardIds({ db, userId }))
         .where('deletedAt', 'is', null)
         .where((row) => row.and(patterns.map(anywhere)))
         .orderBy('isInTitle', 'desc')

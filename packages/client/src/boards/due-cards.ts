@@ -3,6 +3,7 @@ import type { NotNull } from 'kysely';
 
 import { query, type ResultOf } from '../store/query.ts';
 import { listOf } from '../store/sqlite.ts';
+import { myBoardIds } from './board-queries.ts';
 import { cardFields } from './watch-cards.ts';
 
 interface DueWindow {
@@ -21,12 +22,13 @@ export function isDueIn({ from, to, boardId }: DueWindow) {
     card.boardId === (boardId ?? card.boardId);
 }
 
-/** Cards that are neither done nor in the Trash, the soonest and then the most urgent first. */
-export const dueCards = ({ from, to, boardId }: DueWindow) =>
+/** Cards outside the Trash, the soonest and then the most urgent first. Done ones only if asked. */
+export const dueCards = ({ from, to, boardId, withDone }: DueWindow & { withDone?: boolean }) =>
   query({
-    key: ['dueCards', from, to, boardId],
+    key: ['dueCards', from, to, boardId, withDone],
     watch: {
       boards: true,
+      members: true,
       columns: true,
       projects: true,
       cards: cardFields(
@@ -34,8 +36,12 @@ export const dueCards = ({ from, to, boardId }: DueWindow) =>
         isDueIn({ from, to, boardId }),
       ),
     },
-    async read({ db }) {
-      const boards = await db.selectFrom('boards').select(['id', 'doneColumnId']).execute();
+    async read({ db, userId }) {
+      const boards = await db
+        .selectFrom('boards')
+        .select(['id', 'doneColumnId'])
+        .where('id', 'in', boardId ? [boardId] : myBoardIds({ db, userId }))
+        .execute();
       const columns = await db
         .selectFrom('columns')
         .select(['id', 'boardId'])
@@ -50,12 +56,13 @@ export const dueCards = ({ from, to, boardId }: DueWindow) =>
         .innerJoin('boards', 'boards.id', 'cards.boardId')
         .leftJoin('projects', 'projects.id', 'boards.projectId')
         .select(['cards.id', 'title', 'dueDate', 'priority', 'boardId', 'columnId', 'assigneeIds'])
-        .select(['boards.name as boardName', 'doneColumnId', 'projectId', 'projects.color'])
-        .where('boardId', 'in', listOf(boardId ? [boardId] : boards.map((board) => board.id)))
+        .select(['boards.name as boardName', 'doneColumnId'])
+        .select(['projectId', 'projects.name as projectName', 'projects.color'])
+        .where('boardId', 'in', listOf(boards.map((board) => board.id)))
         .where('deletedAt', 'is', null)
         .where('dueDate', '>=', from ?? '')
         .where('dueDate', '<=', to)
-        .where('columnId', 'not in', listOf(doneIds))
+        .where('columnId', 'not in', listOf(withDone ? [] : doneIds))
         .orderBy('dueDate')
         .orderBy('priority', 'desc')
         .orderBy('title')
@@ -63,7 +70,12 @@ export const dueCards = ({ from, to, boardId }: DueWindow) =>
         .execute();
 
       // A card whose column is gone can be showing in the done column too.
-      return cards.filter((card) => !isCardDone(card, card, columnsOf(card.boardId)));
+      return cards
+        .map(({ doneColumnId, ...card }) => ({
+          ...card,
+          isDone: isCardDone(card, { doneColumnId }, columnsOf(card.boardId)),
+        }))
+        .filter((card) => withDone || !card.isDone);
     },
   });
 export type DueCard = ResultOf<typeof dueCards>[number];
