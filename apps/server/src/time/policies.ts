@@ -1,9 +1,15 @@
-import type { Session } from '@focus/domain';
+import {
+  BILLED_TIME_IS_LOCKED,
+  ENTRY_FIELDS,
+  personId,
+  restoredSessionId,
+  type Session,
+} from '@focus/domain';
 
 import { isOwner, requireOwner } from '../billing/ownership.ts';
 import { notAllowed } from '../http/refusal.ts';
 import type { Policies, WriteContext } from '../sync/policy.ts';
-import { updateRows } from '../sync/rows.ts';
+import { findRow, updateRows } from '../sync/rows.ts';
 import { settleRun } from '../timer/settle-run.ts';
 import { keptPartOf, requireRightToRecord, standingOn } from './right-to-record.ts';
 import { afterSessionWrite } from './session-effects.ts';
@@ -15,16 +21,7 @@ export const timePolicies: Policies = {
     },
     create: acceptManualEntry,
     update: {
-      fields: [
-        'projectId',
-        'boardId',
-        'cardId',
-        'task',
-        'start',
-        'durationSec',
-        'note',
-        'isBillable',
-      ],
+      fields: [...ENTRY_FIELDS],
       async check(context, before, after) {
         await requireEditable(context, before);
         await requireRightToRecord(context.db, { ...after, userId: context.userId });
@@ -47,7 +44,9 @@ async function acceptManualEntry(context: WriteContext, session: Session): Promi
   if (session.source !== 'manual' || session.invoiceId || session.importId) {
     throw notAllowed('Only manual, unbilled time can be added this way.');
   }
-  await requireRightToRecord(context.db, session);
+  await requireRightToRecord(context.db, { ...session, userId: context.userId });
+  if (session.userId !== context.userId) await requireKnownPerson(context, session);
+  await requireOriginalGone(context, session);
   if (await isOwner(context, session.workspaceId)) return session;
 
   const kept = await keptPartOf(context.db, session);
@@ -55,9 +54,30 @@ async function acceptManualEntry(context: WriteContext, session: Session): Promi
   return kept;
 }
 
+/** Imported people and former members have no account, and are known by their time alone. */
+async function requireKnownPerson({ db }: WriteContext, session: Session): Promise<void> {
+  if (await findRow(db, 'people', personId(session.workspaceId, session.userId))) return;
+
+  const standing = await standingOn(db, session);
+  if (standing.is === 'stranger') throw notAllowed('That person has not worked for this business.');
+}
+
+/** Undoing a deletion that was refused would record the time twice. */
+async function requireOriginalGone({ db }: WriteContext, session: Session): Promise<void> {
+  const { projectId, userId, start } = session;
+  const twins = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where((where) => where.and({ projectId, userId, start }))
+    .execute();
+
+  if (twins.some((twin) => restoredSessionId(twin.id) === session.id)) {
+    throw notAllowed('This time could not be deleted, so it is still there.');
+  }
+}
+
 async function requireEditable({ db, userId }: WriteContext, session: Session): Promise<void> {
-  if (session.invoiceId)
-    throw notAllowed('This time is on an invoice. Void the invoice to change it.');
+  if (session.invoiceId) throw notAllowed(BILLED_TIME_IS_LOCKED);
 
   const standing = await standingOn(db, { ...session, userId });
   if (standing.is !== 'current') {

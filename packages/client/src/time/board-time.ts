@@ -1,10 +1,10 @@
 import { MAX_WRITES_PER_CHANGE } from '@focus/domain';
-import { sql } from 'kysely';
 
 import type { Device } from '../device.ts';
 import { update } from '../store/edits.ts';
 import { query, rowsWhere } from '../store/query.ts';
 import type { Db } from '../store/schema.ts';
+import { sessionCount, totalSec } from './session-columns.ts';
 import { sessionBilledState } from './timesheet-filter.ts';
 
 const unbilledSessionsOn = (db: Db, boardId: string) =>
@@ -19,9 +19,7 @@ export const unbilledBoardTime = (boardId: string) =>
     key: ['unbilledBoardTime', boardId],
     watch: { sessions: rowsWhere((session) => session.boardId === boardId) },
     read: ({ db }) =>
-      unbilledSessionsOn(db, boardId)
-        .select([sql<number>`count(*)`.as('count'), sql<number>`total(durationSec)`.as('totalSec')])
-        .executeTakeFirstOrThrow(),
+      unbilledSessionsOn(db, boardId).select([sessionCount, totalSec]).executeTakeFirstOrThrow(),
   });
 
 export async function moveUnbilledTime(

@@ -1,29 +1,62 @@
-import { sql } from 'kysely';
-
 import { query, rowsWhere } from '../store/query.ts';
 import { findRow } from '../store/rows.ts';
+import type { Db } from '../store/schema.ts';
+import { ENTRY_WATCH, readEntries, readEntryDays } from './entry-days.ts';
+import { sessionCount, totalSec } from './session-columns.ts';
 
-/** Everyone's total on a card, and how many of its sessions this person may read. */
+const sessionsOn = (db: Db, cardId: string) =>
+  db.selectFrom('sessions').where('cardId', '=', cardId);
+
+/** Everyone's total on a card, with the count and the latest of the sessions that one may read. */
 export const cardTime = (cardId: string) =>
   query({
     key: ['cardTime', cardId],
     watch: {
-      sessions: rowsWhere((session) => session.cardId === cardId),
+      ...ENTRY_WATCH,
       card_totals: rowsWhere((total) => total.id === cardId),
       workspaces: true,
     },
     async read({ db }) {
-      const known = await db
-        .selectFrom('sessions')
-        .select([sql<number>`count(*)`.as('count'), sql<number>`total(durationSec)`.as('totalSec')])
-        .where('cardId', '=', cardId)
-        .executeTakeFirstOrThrow();
+      const sessions = sessionsOn(db, cardId);
+      const known = await sessions.select([sessionCount, totalSec]).executeTakeFirstOrThrow();
+      const [latest] = await readEntries(sessions.limit(1));
 
-      const everyone = await findRow(db, 'card_totals', cardId);
-      const board = everyone && (await findRow(db, 'boards', everyone.boardId));
-      // An owner's device holds every session, so its own sum is right even offline.
-      if (!board || (await findRow(db, 'workspaces', board.workspaceId))) return known;
+      return {
+        count: known.count,
+        totalSec: Math.max(known.totalSec, await totalSecFromServer(db, cardId)),
+        latest: latest ?? null,
+      };
+    },
+  });
 
-      return { ...known, totalSec: Math.max(known.totalSec, everyone.totalSec) };
+/** Zero for an owner, whose device holds every session, so that its own sum is right offline. */
+async function totalSecFromServer(db: Db, cardId: string): Promise<number> {
+  const total = await findRow(db, 'card_totals', cardId);
+  const board = total && (await findRow(db, 'boards', total.boardId));
+  if (!board) return 0;
+
+  return (await findRow(db, 'workspaces', board.workspaceId)) ? 0 : total.totalSec;
+}
+
+export const cardEntryDays = (cardId: string, page: { timeZone: string; count: number }) =>
+  query({
+    key: ['cardEntryDays', cardId, page],
+    watch: ENTRY_WATCH,
+    read: ({ db }) => readEntryDays(sessionsOn(db, cardId), page),
+  });
+
+/** What a new entry on the card starts from. */
+export const cardAsTask = (cardId: string | null) =>
+  query({
+    key: ['cardAsTask', cardId],
+    watch: { cards: rowsWhere((card) => card.id === cardId), boards: true },
+    async read({ db }) {
+      const task = await db
+        .selectFrom('cards')
+        .innerJoin('boards', 'boards.id', 'cards.boardId')
+        .select(['cards.id as cardId', 'title as task', 'boardId', 'projectId'])
+        .where('cards.id', '=', cardId)
+        .executeTakeFirst();
+      return task ?? null;
     },
   });

@@ -9,6 +9,12 @@ export function formatDuration(durationSec: number): string {
   return `${Math.floor(minutes / 60)}h ${twoDigits(minutes % 60)}m`;
 }
 
+/** To the second, for editing: 0:25, or 1:02:03. */
+export function formatExactDuration(durationSec: number): string {
+  const toTheMinute = `${Math.floor(durationSec / 3600)}:${twoDigits(Math.floor(durationSec / 60) % 60)}`;
+  return durationSec % 60 === 0 ? toTheMinute : `${toTheMinute}:${twoDigits(durationSec % 60)}`;
+}
+
 /** As a timer shows it: 18:24, or 1:02:03 from an hour on. */
 export function formatTimerDigits(totalSec: number): string {
   const hours = Math.floor(totalSec / 3600);

@@ -27,6 +27,11 @@ export const Session = type({
 });
 export type Session = typeof Session.infer;
 
+export const BILLED_TIME_IS_LOCKED = 'This time is on an invoice. Void the invoice to change it.';
+
+/** The id under which undo brings a deleted session back. Undoing twice brings it back once. */
+export const restoredSessionId = (deletedId: string) => derivedId('restored', deletedId);
+
 /** Someone with time in a workspace. Imported people and former members have no account. */
 export const Person = type({ id: Id, workspaceId: Id, userId: Id, displayName: Name });
 export type Person = typeof Person.infer;

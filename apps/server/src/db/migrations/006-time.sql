@@ -26,7 +26,7 @@ create table sessions (
   "isBilledElsewhere" boolean not null,
   "importId" uuid
 );
-create index on sessions ("projectId", "userId");
+create index on sessions ("projectId", "userId", start);
 create index on sessions ("cardId") where "cardId" is not null;
 create index on sessions ("invoiceId") where "invoiceId" is not null;
 create index on sessions ("importId") where "importId" is not null;

@@ -17,7 +17,9 @@ export const time = [
     importId text,
     note text not null
   )`,
-  `create index sessions_by_start on sessions (start)`,
+  // It holds all that a timesheet's totals and the search for overlaps read.
+  `create index sessions_by_start on sessions (start, userId, projectId, durationSec, isBillable)`,
+  `create index sessions_by_duration on sessions (durationSec)`,
   `create index sessions_by_card on sessions (cardId) where cardId is not null`,
 
   `create table people (
