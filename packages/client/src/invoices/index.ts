@@ -1,1 +1,2 @@
-export {};
+export * from './billable-amounts.ts';
+export { unbilledTime } from './unbilled-time.ts';
