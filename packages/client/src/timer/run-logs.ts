@@ -1,4 +1,4 @@
-import type { Run, RunLog } from '@focus/domain';
+import { addMs, laterOf, type Instant, type Run, type RunLog } from '@focus/domain';
 import { sql } from 'kysely';
 
 import type { Db } from '../store/schema.ts';
@@ -24,7 +24,7 @@ export async function unsettledRunLogs(db: Db): Promise<RunLog[]> {
   return logs;
 }
 
-async function logOf(db: Db, run: Run): Promise<RunLog> {
+export async function logOf(db: Db, run: Run): Promise<RunLog> {
   const actions = await db
     .selectFrom('run_actions')
     .select(['kind', 'at'])
@@ -40,4 +40,10 @@ async function logOf(db: Db, run: Run): Promise<RunLog> {
     .executeTakeFirst();
 
   return { run, actions, nextStartedAt: next?.startedAt ?? null };
+}
+
+/** After whatever it follows, even when that came from a device whose clock is ahead. */
+export function stampAfter(log: RunLog | undefined, now: Instant): Instant {
+  if (!log) return now;
+  return laterOf(now, addMs(log.actions.at(-1)?.at ?? log.run.startedAt, 1));
 }

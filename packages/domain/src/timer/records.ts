@@ -46,13 +46,35 @@ export const RunAction = type({
   id: Id,
   userId: Id,
   runId: Id,
-  kind: "'pause' | 'resume' | 'stop'",
+  /** An `end` is a stopwatch's real end, given afterwards: a stop that also lifts its limit. */
+  kind: "'pause' | 'resume' | 'stop' | 'end'",
   at: Instant,
 });
 export type RunAction = typeof RunAction.infer;
+
+/** Someone whose timer is running on one of the board's cards. Only the server writes it. */
+export const Timing = type({
+  /** Not the run's: that also names a session, which is no business of other members. */
+  id: Id,
+  /** In the past during the break. */
+  focusEndsAt: Instant,
+}).merge(
+  Run.pick(
+    'boardId',
+    'cardId',
+    'userId',
+    'mode',
+    'startedAt',
+    'breakSec',
+    'cycle',
+    'longBreakEvery',
+  ),
+);
+export type Timing = typeof Timing.infer;
 
 export const timerTables = {
   timer_settings: syncedTable(TimerSettings, { scope: ['user', 'id'] }),
   runs: syncedTable(Run, { scope: ['user', 'userId'] }),
   run_actions: syncedTable(RunAction, { scope: ['user', 'userId'] }),
+  timings: syncedTable(Timing, { scope: ['board', 'boardId'] }),
 };

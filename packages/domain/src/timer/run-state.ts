@@ -1,9 +1,11 @@
-import { addMs, DAY_MS, laterOf, msBetween, SECOND_MS } from '../calendar/instants.ts';
+import { addMs, DAY_MS, HOUR_MS, laterOf, msBetween, SECOND_MS } from '../calendar/instants.ts';
 import type { Instant } from '../fields.ts';
+import { MAX_SESSION_SEC } from '../time/records.ts';
 import { breakAfter } from './plan.ts';
 import type { Run, RunAction } from './records.ts';
 
-const PAUSE_LIMIT_MS = DAY_MS;
+/** How long a run waits for a tap before it stops by itself. */
+const WAIT_LIMIT_MS = { paused: DAY_MS, finished: HOUR_MS };
 
 type Step = Pick<RunAction, 'kind' | 'at'>;
 
@@ -16,13 +18,16 @@ export interface RunLog {
 }
 
 export interface RunState {
+  /** A finished run has used all of its time, and waits for the tap that starts the next. */
   status: 'running' | 'paused' | 'stopped' | 'finished';
   phase: 'focus' | 'shortBreak' | 'longBreak';
   phaseMs: number;
   remainingMs: number;
   focusedMs: number;
-  /** When the state next changes with no action: the phase's end, or a pause's expiry. */
+  /** When the state next changes with no action: the phase's end, or a wait's. */
   changesAt: Instant | null;
+  /** The last moment at which its clock was running. */
+  ranUntil: Instant;
 }
 
 /** How much of the run, focus and break together, had been used at `since`. */
@@ -33,7 +38,7 @@ interface Progress {
 }
 
 export function runStateAt(log: RunLog, now: Instant): RunState {
-  const focusMs = log.run.focusSec * SECOND_MS;
+  const focusMs = (hasRealEnd(log) ? MAX_SESSION_SEC : log.run.focusSec) * SECOND_MS;
   const totalMs = focusMs + log.run.breakSec * SECOND_MS;
 
   let progress: Progress = { status: 'running', usedMs: 0, since: log.run.startedAt };
@@ -52,7 +57,12 @@ export function runStateAt(log: RunLog, now: Instant): RunState {
     remainingMs,
     focusedMs: Math.min(progress.usedMs, focusMs),
     changesAt: nextChange(progress, remainingMs),
+    ranUntil: progress.since,
   };
+}
+
+export function hasRealEnd({ run, actions }: RunLog): boolean {
+  return run.mode === 'stopwatch' && actions.some(({ kind }) => kind === 'end');
 }
 
 export function isActive({ status }: Pick<RunState, 'status'>): boolean {
@@ -64,7 +74,7 @@ export function isFocusing(state: RunState): boolean {
 }
 
 /** Actions at the same instant take the order that bills least, whichever arrived first. */
-const TIE_ORDER = { resume: 0, pause: 1, stop: 2 };
+const TIE_ORDER = { resume: 0, pause: 1, stop: 2, end: 2 };
 
 function stepsInOrder({ actions, nextStartedAt }: RunLog): Step[] {
   const steps = [...actions];
@@ -75,34 +85,27 @@ function stepsInOrder({ actions, nextStartedAt }: RunLog): Step[] {
 
 /** Lets time pass with no action. It never runs backwards. */
 function advance(progress: Progress, to: Instant, totalMs: number): Progress {
-  const since = laterOf(progress.since, to);
-  const passedMs = msBetween(progress.since, since);
+  const passedMs = Math.max(0, msBetween(progress.since, to));
 
   if (progress.status === 'running') {
     const usedMs = Math.min(progress.usedMs + passedMs, totalMs);
+    const since = addMs(progress.since, usedMs - progress.usedMs);
     return { status: usedMs === totalMs ? 'finished' : 'running', usedMs, since };
   }
-  if (progress.status === 'paused' && passedMs >= PAUSE_LIMIT_MS) {
+  if (progress.status !== 'stopped' && passedMs >= WAIT_LIMIT_MS[progress.status]) {
     return { ...progress, status: 'stopped' };
   }
   return progress;
 }
 
 function take({ kind, at }: Step, progress: Progress): Progress {
+  if (kind === 'stop' || kind === 'end') return { ...progress, status: 'stopped' };
   if (!isActive(progress)) return progress;
-
-  switch (kind) {
-    case 'stop':
-      return { ...progress, status: 'stopped' };
-    case 'pause':
-      return { ...progress, status: 'paused' };
-    case 'resume':
-      return { ...progress, status: 'running', since: laterOf(progress.since, at) };
-  }
+  if (kind === 'pause') return { ...progress, status: 'paused' };
+  return { ...progress, status: 'running', since: laterOf(progress.since, at) };
 }
 
 function nextChange({ status, since }: Progress, remainingMs: number): Instant | null {
-  if (status === 'running') return addMs(since, remainingMs);
-  if (status === 'paused') return addMs(since, PAUSE_LIMIT_MS);
-  return null;
+  if (status === 'stopped') return null;
+  return addMs(since, status === 'running' ? remainingMs : WAIT_LIMIT_MS[status]);
 }

@@ -43,3 +43,31 @@ create table run_deadlines (
   at timestamptz not null
 );
 create index on run_deadlines (at);
+
+create table timings (
+  id uuid primary key,
+  "boardId" uuid not null,
+  "cardId" uuid not null references cards on delete cascade,
+  "userId" uuid not null unique,
+  mode text not null,
+  "startedAt" timestamptz not null,
+  "focusEndsAt" timestamptz not null,
+  "breakSec" integer not null,
+  cycle integer not null,
+  "longBreakEvery" integer not null,
+  foreign key ("boardId", "userId") references members ("boardId", "userId") on delete cascade
+);
+create index on timings ("cardId");
+call make_synced('timings');
+
+-- A timing goes with its card or member, and devices must hear of that. Whatever deletes either
+-- has locked the board's scope, so the scope's version is that transaction's own.
+create function bury_timing() returns trigger language plpgsql as $$
+begin
+  insert into tombstones (scope, "table", id, version, "isFinal")
+  select old.scope, 'timings', old.id, version, false from scopes where id = old.scope
+  on conflict do nothing;
+  return null;
+end
+$$;
+create trigger bury_timing after delete on timings for each row execute function bury_timing();

@@ -26,6 +26,7 @@ export const timer = [
   )`,
   `create index runs_by_start on runs (startedAt, id)`,
   `create index runs_by_settled on runs (isSettled)`,
+  `create index runs_by_mode on runs (mode, startedAt)`,
 
   `create table run_actions (
     id text primary key not null,
@@ -35,4 +36,17 @@ export const timer = [
     at text not null
   )`,
   `create index run_actions_by_run on run_actions (runId)`,
+
+  `create table timings (
+    id text primary key not null,
+    boardId text not null,
+    cardId text not null,
+    userId text not null,
+    mode text not null,
+    startedAt text not null,
+    focusEndsAt text not null,
+    breakSec integer not null,
+    cycle integer not null,
+    longBreakEvery integer not null
+  )`,
 ];

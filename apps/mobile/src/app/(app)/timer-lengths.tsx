@@ -1,0 +1,1 @@
+export { TimerLengthsScreen as default } from '../../features/timer/timer-lengths-screen';

@@ -1,0 +1,11 @@
+import type { Device } from '../device.ts';
+
+export interface PushRegistration {
+  token: string;
+  platform: 'android' | 'ios';
+}
+
+/** Lets the server wake this phone when the timer changes on another device. */
+export async function registerPushToken(device: Device, body: PushRegistration): Promise<void> {
+  await device.api.call({ path: '/api/push/token', body });
+}

@@ -1,0 +1,62 @@
+import { STOPWATCH_LIMIT_SEC, stopwatchSecUntil, type Instant } from '@focus/domain';
+
+import type { Device } from '../device.ts';
+import { create, update } from '../store/edits.ts';
+import { query, rowsWhere } from '../store/query.ts';
+import { requireRow } from '../store/rows.ts';
+import { logOf } from './run-logs.ts';
+
+/** A stopwatch that reached its limit, and whose length nobody has settled since. */
+export const overrunStopwatch = () =>
+  query({
+    key: ['overrunStopwatch'],
+    watch: {
+      runs: rowsWhere((run) => run.mode === 'stopwatch'),
+      run_actions: rowsWhere((action) => action.kind === 'end'),
+      sessions: rowsWhere((session) => session.durationSec === STOPWATCH_LIMIT_SEC),
+    },
+    async read({ db }) {
+      const run = await db
+        .selectFrom('runs')
+        .selectAll()
+        .where('mode', '=', 'stopwatch')
+        .where(({ exists, selectFrom }) =>
+          exists(
+            selectFrom('sessions')
+              .select('sessions.id')
+              .whereRef('sessions.id', '=', 'runs.id')
+              .where('durationSec', '=', STOPWATCH_LIMIT_SEC)
+              .where('isEdited', '=', false)
+              .where('invoiceId', 'is', null),
+          ),
+        )
+        .where(({ not, exists, selectFrom }) =>
+          not(
+            exists(
+              selectFrom('run_actions')
+                .select('runId')
+                .whereRef('runId', '=', 'runs.id')
+                .where('kind', '=', 'end'),
+            ),
+          ),
+        )
+        .orderBy('startedAt', 'desc')
+        .limit(1)
+        .executeTakeFirst();
+      return run ? logOf(db, run) : null;
+    },
+  });
+
+export async function endStopwatch(device: Device, runId: string, at: Instant): Promise<void> {
+  await device.change('End stopwatch', async ({ db, userId }) => {
+    const log = await logOf(db, await requireRow(db, 'runs', runId));
+    const durationSec = stopwatchSecUntil(log, at, device.now());
+
+    return [
+      create('run_actions', { id: device.newId(), userId, runId, kind: 'end', at }),
+      // This only shows the new length at once. The server works out its own from the action.
+      update('sessions', runId, { durationSec }),
+    ];
+  });
+  await device.timer.refresh();
+}
