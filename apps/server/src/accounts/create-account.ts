@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_TIMER_SETTINGS, MAX_NAME_LENGTH, type User } from '@focus/domain';
+import {
+  DEFAULT_HEALTH_GOALS,
+  DEFAULT_TIMER_SETTINGS,
+  MAX_NAME_LENGTH,
+  type User,
+} from '@focus/domain';
 import { sql } from 'kysely';
 
 import { createWorkspace } from '../billing/create-workspace.ts';
 import type { Db } from '../db/connect.ts';
+import { deliverWaitingInvitations } from '../members/deliver-invitations.ts';
 import type { Services } from '../services.ts';
 import { insertRows } from '../sync/rows.ts';
 import { transact } from '../sync/transaction.ts';
@@ -33,7 +39,9 @@ export function findOrCreateAccount(
     };
     await insertRows(tx, 'users', [user]);
     await insertRows(tx, 'timer_settings', [{ id: user.id, ...DEFAULT_TIMER_SETTINGS }]);
+    await insertRows(tx, 'health_goals', [{ id: user.id, ...DEFAULT_HEALTH_GOALS }]);
     await createWorkspace(tx, user);
+    await deliverWaitingInvitations(tx, user);
     return user;
   });
 }
