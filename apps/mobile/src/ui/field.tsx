@@ -1,25 +1,36 @@
 import type { ReactNode } from 'react';
 
-import { VStack } from './layout';
+import { HStack, VStack } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 
 export interface FieldProps {
   label: string;
+  /** At the end of the label's line. */
+  aside?: ReactNode;
   hint?: string;
   error?: string;
 }
 
 /** A control with its label above, and its error or hint below. */
-export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
+export function Field({
+  label,
+  aside,
+  hint,
+  error,
+  children,
+}: FieldProps & { children: ReactNode }) {
   const note = error ?? hint;
 
   return (
     <VStack gap="sm">
-      <Text variant="callout" weight="semibold">
-        {label}
-      </Text>
+      <HStack spread gap="sm">
+        <Text variant="callout" weight="semibold">
+          {label}
+        </Text>
+        {aside}
+      </HStack>
       {children}
       {note !== undefined && (
         <Text

@@ -19,13 +19,13 @@ export const EMAIL_INPUT = {
   autoCorrect: false,
 } as const;
 
-export function TextField({ label, hint, error, style, ...input }: TextFieldProps) {
+export function TextField({ label, aside, hint, error, style, ...input }: TextFieldProps) {
   const field = useFieldStyles();
   const styles = useStyles();
   const colors = useColors();
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} aside={aside} hint={hint} error={error}>
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textMuted}
