@@ -1,0 +1,2 @@
+export * from './widget-cards.ts';
+export * from './widget-ticks.ts';
