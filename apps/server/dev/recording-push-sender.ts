@@ -8,7 +8,8 @@ export function createRecordingPushSender(): PushSender & { sent: PushMessage[] 
     sent,
     send(messages) {
       sent.push(...messages);
-      return Promise.resolve();
+      return Promise.resolve({ tickets: [], failures: [] });
     },
+    readReceipts: () => Promise.resolve([]),
   };
 }

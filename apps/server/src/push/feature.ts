@@ -1,3 +1,15 @@
 import type { Feature } from '../feature.ts';
+import { createBoardAlerter } from './board-alerts.ts';
+import { pushTokenRoutes } from './token-routes.ts';
+import { readPushReceipts, wakePhones, wakePhonesForTimer } from './wake-phones.ts';
 
-export const push: Feature = {};
+const alertBoardMembers = createBoardAlerter();
+
+export const push: Feature = {
+  routes: pushTokenRoutes,
+  jobs: [wakePhones, readPushReceipts],
+  async afterChange(context, change) {
+    await alertBoardMembers(context, change);
+    await wakePhonesForTimer(context, change);
+  },
+};

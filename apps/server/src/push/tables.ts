@@ -1,3 +1,5 @@
+import type { PushRegistration } from '@focus/domain';
+
 export interface PushServerTables {
-  device_tokens: { deviceId: string; token: string };
+  device_tokens: PushRegistration & { deviceId: string };
 }

@@ -1,3 +1,5 @@
+import { earlierOf } from '@focus/domain';
+
 import { requireSelf } from '../accounts/policies.ts';
 import { notAllowed } from '../http/refusal.ts';
 import type { Policies } from '../sync/policy.ts';
@@ -5,6 +7,8 @@ import { findRow } from '../sync/rows.ts';
 import { requireRightToRecord } from '../time/right-to-record.ts';
 import { neighbourOf } from './run-logs.ts';
 import { settleRun } from './settle-run.ts';
+import { keepServerLength } from './stopwatch-end.ts';
+import { announceJoin } from './timings.ts';
 
 export const timerPolicies: Policies = {
   timer_settings: {
@@ -24,18 +28,25 @@ export const timerPolicies: Policies = {
       const previous = await neighbourOf(context.db, run, 'previous');
       if (previous) await settleRun(context, { userId: run.userId, runId: previous.id });
       await settleRun(context, { userId: run.userId, runId: run.id });
+      await announceJoin(context, run, previous?.id);
     },
   },
 
   run_actions: {
     authorize: (context, action) => requireSelf(context, action.userId),
-    async create({ db }, action) {
+    async create({ db, now }, action) {
       const run = await findRow(db, 'runs', action.runId);
       if (run?.userId !== action.userId) throw notAllowed('That timer is not yours.');
-      return action;
+      if (action.kind !== 'end') return action;
+
+      if (run.mode !== 'stopwatch') throw notAllowed('Only a stopwatch can be given its end.');
+      return { ...action, at: earlierOf(action.at, now) };
     },
     async afterWrite(context, { after: action }) {
-      if (action) await settleRun(context, action);
+      if (!action) return;
+
+      await settleRun(context, action);
+      if (action.kind === 'end') await keepServerLength(context, action.runId);
     },
   },
 };

@@ -1,8 +1,10 @@
 import {
+  isActive,
   isFocusing,
   msBetween,
   runStateAt,
   sessionOf,
+  timingOf,
   userScope,
   type Instant,
 } from '@focus/domain';
@@ -12,6 +14,7 @@ import { findRow, updateRows } from '../sync/rows.ts';
 import { transact, type SyncTransaction } from '../sync/transaction.ts';
 import { recordSession } from './record-session.ts';
 import { readRunLog } from './run-logs.ts';
+import { setTiming } from './timings.ts';
 
 interface RunKey {
   userId: string;
@@ -30,7 +33,8 @@ export async function settleRun(tx: SyncTransaction, key: RunKey): Promise<void>
 
   if (isSettled || run.isSettled) await recordSession(tx, run, sessionOf(log, tx.now));
   if (isSettled !== run.isSettled) await updateRows(tx, 'runs', [run], { isSettled });
-  await setDeadline(tx, key, state.changesAt);
+  if (log.nextStartedAt === null) await setTiming(tx, run.userId, timingOf(run, state));
+  await setDeadline(tx, key, isActive(state) ? state.changesAt : null);
 }
 
 /** Queued for each deadline. The schedule catches any that a fault left behind. */

@@ -1,9 +1,6 @@
-import type { Device } from '../device.ts';
+import type { PushRegistration } from '@focus/domain';
 
-export interface PushRegistration {
-  token: string;
-  platform: 'android' | 'ios';
-}
+import type { Device } from '../device.ts';
 
 /** Lets the server wake this phone when the timer changes on another device. */
 export async function registerPushToken(device: Device, body: PushRegistration): Promise<void> {

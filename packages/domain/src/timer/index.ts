@@ -1,4 +1,5 @@
 export * from './plan.ts';
+export * from './push-registration.ts';
 export * from './records.ts';
 export * from './run-session.ts';
 export * from './run-state.ts';

@@ -1,0 +1,21 @@
+import { PushRegistration } from '@focus/domain';
+
+import { authenticate } from '../accounts/authenticate.ts';
+import type { App } from '../http/create-http-app.ts';
+import type { Services } from '../services.ts';
+
+export function pushTokenRoutes(app: App, services: Services): void {
+  app.post('/api/push/token', { schema: { body: PushRegistration } }, async (request) => {
+    const { deviceId } = await authenticate(services, request);
+    const { token, platform } = request.body;
+
+    await services.db.deleteFrom('device_tokens').where('deviceId', '=', deviceId).execute();
+    // A phone that signed out offline still has its token on the earlier sign-in.
+    await services.db
+      .insertInto('device_tokens')
+      .values({ deviceId, token, platform })
+      .onConflict((conflict) => conflict.column('token').doUpdateSet({ deviceId, platform }))
+      .execute();
+    return {};
+  });
+}
