@@ -1,4 +1,5 @@
 import { ReplaceRunQuestion } from './replace-run-question';
+import { StopwatchEndQuestion } from './stopwatch-end-question';
 import { useAlertNotifications } from './use-alert-notifications';
 import { useNotificationTaps } from './use-notification-taps';
 import { useStopToasts } from './use-stop-toasts';
@@ -9,5 +10,10 @@ export function TimerHost() {
   useNotificationTaps();
   useStopToasts();
 
-  return <ReplaceRunQuestion />;
+  return (
+    <>
+      <ReplaceRunQuestion />
+      <StopwatchEndQuestion />
+    </>
+  );
 }

@@ -5,24 +5,43 @@ import type { Notifications, TimerDisplay } from './types';
 
 /** On the web, the timer shows in the tab's title. Each phone has a file of its own. */
 export function createTimerDisplay(notifications: Notifications): TimerDisplay {
-  const appTitle = document.title;
-  let ticking: ReturnType<typeof setInterval> | undefined;
+  let restoreTitle: (() => void) | null = null;
 
   function show(notice: TimerNotice | null) {
-    const shownAtMs = Date.now();
-    const draw = () => {
-      document.title = notice ? titleOf(notice, Date.now() - shownAtMs) : appTitle;
-    };
-
-    clearInterval(ticking);
-    draw();
-    if (notice && !notice.isPaused) ticking = setInterval(draw, SECOND_MS);
+    restoreTitle?.();
+    restoreTitle = notice && takeOverTitle(notice);
   }
 
   return {
-    listen: () => () => clearInterval(ticking),
+    listen: () => () => show(null),
     show: (notice) => Promise.resolve(show(notice)),
     setAlarms: (alarms) => scheduleAlarms(notifications, alarms),
+  };
+}
+
+/** Returns the function that gives the title back to the screen that last set it. */
+function takeOverTitle(notice: TimerNotice): () => void {
+  const shownAtMs = Date.now();
+  let screenTitle = document.title;
+  let timerTitle: string | undefined;
+
+  function draw() {
+    if (document.title !== timerTitle) screenTitle = document.title;
+    document.title = titleOf(notice, Date.now() - shownAtMs);
+    timerTitle = document.title;
+  }
+
+  draw();
+  const ticking = notice.isPaused ? undefined : setInterval(draw, SECOND_MS);
+  const screenChanges = new MutationObserver(() => {
+    if (document.title !== timerTitle) draw();
+  });
+  screenChanges.observe(document.head, { childList: true, subtree: true });
+
+  return () => {
+    clearInterval(ticking);
+    screenChanges.disconnect();
+    if (document.title === timerTitle) document.title = screenTitle;
   };
 }
 

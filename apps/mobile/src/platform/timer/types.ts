@@ -1,5 +1,10 @@
-import type { PushRegistration } from '@focus/client';
-import type { Instant, TimerAlarm, TimerControl, TimerNotice } from '@focus/domain';
+import type {
+  Instant,
+  PushRegistration,
+  TimerAlarm,
+  TimerControl,
+  TimerNotice,
+} from '@focus/domain';
 
 export interface TimerAdapters {
   notifications: Notifications;
