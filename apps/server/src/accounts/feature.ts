@@ -1,5 +1,7 @@
 import type { Feature } from '../feature.ts';
 import { accessRoutes } from './access-routes.ts';
+import { accountDataRoutes } from './account-data-routes.ts';
+import { eraseWorkspaceFiles } from './erase-workspace.ts';
 import { forgetExpired } from './forget-expired.ts';
 import { accountPolicies } from './policies.ts';
 import { associationRoutes } from './relying-party.ts';
@@ -10,7 +12,8 @@ export const accounts: Feature = {
   routes(app, services) {
     signInRoutes(app, services);
     accessRoutes(app, services);
+    accountDataRoutes(app, services);
     associationRoutes(app, services.config);
   },
-  jobs: [forgetExpired],
+  jobs: [eraseWorkspaceFiles, forgetExpired],
 };

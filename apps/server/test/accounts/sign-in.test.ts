@@ -103,3 +103,37 @@ test('a browser gets its refresh token only as an HttpOnly cookie', async () => 
   expect(reply.body.refreshToken).toBeUndefined();
   expect(reply.headers.get('set-cookie')).toMatch(/^refresh_token=.+HttpOnly/);
 });
+
+test("reusing an overtaken refresh token ends that device's access", async () => {
+  const person = await anApiPerson(server);
+  const successor = (await refresh(person.refreshToken)).body.refreshToken;
+  await refresh(successor);
+
+  await refresh(person.refreshToken);
+
+  expect((await refresh(successor)).status).toBe(401);
+  expect((await person.pushAll([])).status).toBe(401);
+});
+
+test('a known and an unknown address get the same answers', async () => {
+  async function answersFor(email) {
+    const asked = await post(server, '/api/auth/code', { email });
+    const guessed = await signIn({ email, code: otherThan(await latestCode(server, email)) });
+    return [asked.status, asked.body, guessed.status, guessed.body];
+  }
+  const known = await anApiPerson(server);
+
+  expect(await answersFor(known.email)).toEqual(await answersFor(anEmail()));
+});
+
+test.each([
+  ['both of its cookies', 2, 200],
+  ['only the cookie that a script cannot delete', 1, 401],
+])('a browser that refreshes with %s (%i) gets %i', async (_cookies, count, status) => {
+  const reply = await signIn(await aMailedCode(), { ...A_PHONE, refreshTokenIn: 'cookie' });
+  const cookies = reply.headers.getSetCookie().map((cookie) => cookie.split(';')[0]);
+
+  const cookie = cookies.slice(0, count).join('; ');
+
+  expect((await post(server, '/api/auth/refresh', {}, { cookie })).status).toBe(status);
+});
