@@ -13,6 +13,17 @@ export const PRICED_TIME_TABLES = {
   person_rates: true,
 } as const satisfies Watch;
 
+/** Only owners have a project's terms, so on anyone else's device this leaves no sessions. */
+export function withTerms(sessions: Sessions) {
+  return sessions
+    .innerJoin('project_terms', 'project_terms.id', 'sessions.projectId')
+    .leftJoin('person_rates', (join) =>
+      join
+        .onRef('person_rates.projectId', '=', 'sessions.projectId')
+        .onRef('person_rates.userId', '=', 'sessions.userId'),
+    );
+}
+
 // Billed time keeps the terms of its invoice.
 const currency = sql<string | null>`coalesce(invoices.currency, clients.currency)`;
 const stepSec = sql`max(coalesce(invoices.incrementMin, clients.incrementMin, 0) * 60, 1)`;
@@ -26,15 +37,9 @@ const rate = sql<Decimal>`coalesce(
  * as `timeLinesOf` does, and a test holds the two together. Time with no client has no currency.
  */
 export async function readLineLengths(db: Db, sessions: Sessions) {
-  const lines = sessions
-    .innerJoin('project_terms', 'project_terms.id', 'sessions.projectId')
+  const lines = withTerms(sessions)
     .leftJoin('clients', 'clients.id', 'project_terms.clientId')
     .leftJoin('invoices', 'invoices.id', 'sessions.invoiceId')
-    .leftJoin('person_rates', (join) =>
-      join
-        .onRef('person_rates.projectId', '=', 'sessions.projectId')
-        .onRef('person_rates.userId', '=', 'sessions.userId'),
-    )
     .select([
       'sessions.projectId',
       currency.as('currency'),

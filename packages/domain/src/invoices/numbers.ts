@@ -1,3 +1,5 @@
+export const PDF_TYPE = 'application/pdf';
+
 /** As in INV-0001. */
 export function formatInvoiceNumber(prefix: string, sequence: number): string {
   return prefix + String(sequence).padStart(4, '0');
