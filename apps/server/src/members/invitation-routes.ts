@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { InvitationAnswer, InvitationKey, InvitationRequest, userScope } from '@focus/domain';
 
+import { takeMailAllowance } from '../accounts/allowances.ts';
 import { authenticate } from '../accounts/authenticate.ts';
 import type { App } from '../http/create-http-app.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
@@ -48,6 +49,7 @@ async function send(tx: SyncTransaction, userId: string, request: InvitationRequ
   await team.requireInviter({ db: tx.db, userId });
   const { emails } = await team.describe(tx.db);
   if (emails.includes(email)) throw invalid('That person has already joined.');
+  await takeMailAllowance(tx, { userId, kind: 'invitation', count: 1 });
 
   const key = { id: randomUUID(), teamId, role };
   const invitation = { ...key, email, invitedBy: userId, invitedAt: tx.now };

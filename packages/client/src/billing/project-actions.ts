@@ -20,7 +20,11 @@ export async function createProject(
   return id;
 }
 
-export function editProject(device: Device, projectId: string, fields: Partial<ProjectDetails>) {
+type ProjectEdit = Partial<Omit<ProjectDetails, 'personRates'>> & {
+  personRates?: Partial<ProjectDetails['personRates']>;
+};
+
+export function editProject(device: Device, projectId: string, fields: ProjectEdit) {
   const { clientId, hourlyRate, personRates = {}, ...shared } = fields;
 
   return device.change('Edit project', async ({ db }) => {
@@ -30,7 +34,7 @@ export function editProject(device: Device, projectId: string, fields: Partial<P
       update('projects', projectId, shared),
       update('project_terms', projectId, { clientId, hourlyRate }),
       // Creating a row that exists edits it.
-      ...Object.entries(personRates).map(([userId, rate]) =>
+      ...Object.entries(personRates).map(([userId, rate = null]) =>
         create('person_rates', {
           id: personRateId(projectId, userId),
           workspaceId,

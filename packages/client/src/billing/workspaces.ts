@@ -45,6 +45,19 @@ export const businessProfile = (workspaceId: string) =>
     read: ({ db }) => findRow(db, 'workspaces', workspaceId),
   });
 
+export const lastIssuedNumbers = (workspaceId: string) =>
+  query({
+    key: ['lastIssuedNumbers', workspaceId],
+    watch: { invoices: true },
+    read: ({ db }) =>
+      db
+        .selectFrom('invoices')
+        .select(({ fn }) => ['numberPrefix as prefix', fn.max('sequence').as('sequence')])
+        .where('workspaceId', '=', workspaceId)
+        .groupBy('numberPrefix')
+        .execute(),
+  });
+
 export const workspaceOwners = (workspaceId: string) =>
   query({
     key: ['workspaceOwners', workspaceId],

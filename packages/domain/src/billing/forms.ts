@@ -1,6 +1,7 @@
 import { normalizeEmail } from '../accounts/sign-in.ts';
 import { Email, Id, MAX_NAME_LENGTH, Name, requiredText, type } from '../fields.ts';
-import { Percent, Rate } from './money.ts';
+import { formatInvoiceNumber } from '../invoices/numbers.ts';
+import { Percent, Rate, type Decimal } from './money.ts';
 import { Client, Project, Workspace } from './records.ts';
 import { readTypedDecimal, typedDecimal, type DecimalMark } from './typed-decimal.ts';
 
@@ -15,8 +16,14 @@ export const TypedOptionalEmail = type('string').pipe(
   Email.or('null').configure({ message: 'Enter an email address such as name@example.com' }),
 );
 
+/** Null while the text is blank or no rate. */
+export function readTypedRate(typed: string, decimalMark: DecimalMark): Decimal | null {
+  const decimal = readTypedDecimal(typed, decimalMark);
+  return Rate.allows(decimal) ? decimal : null;
+}
+
 /** Left blank, it is null, and the next rate in the order applies. */
-export function typedOptionalRate(decimalMark: DecimalMark) {
+function typedOptionalRate(decimalMark: DecimalMark) {
   return type('string').pipe(
     (typed) => (typed.trim() === '' ? null : (readTypedDecimal(typed, decimalMark) ?? '')),
     Rate.or('null').configure({ message: 'Enter a rate of 0 or more, or leave it blank' }),
@@ -56,10 +63,22 @@ export const BusinessNameForm = type({
   paymentInstructions: Workspace.get('paymentInstructions'),
 });
 
-export const NumberingForm = type({
-  invoicePrefix: Workspace.get('invoicePrefix'),
-  nextInvoiceNumber: TypedDigits.to(Workspace.get('nextInvoiceNumber')),
-});
+/** Numbers only go up within a prefix. A new prefix may start again at 1. */
+export function numberingForm(lastIssued: { prefix: string; sequence: number }[]) {
+  return type({
+    invoicePrefix: Workspace.get('invoicePrefix'),
+    nextInvoiceNumber: TypedDigits.to(Workspace.get('nextInvoiceNumber')),
+  }).narrow(({ invoicePrefix, nextInvoiceNumber }, context) => {
+    const last = lastIssued.find(({ prefix }) => prefix === invoicePrefix)?.sequence ?? 0;
+    if (nextInvoiceNumber > last) return true;
+
+    return context.reject({
+      relativePath: ['nextInvoiceNumber'],
+      message: `${formatInvoiceNumber(invoicePrefix, last)} is already issued. Enter ${last + 1} or more`,
+    });
+  });
+}
+export type InvoiceNumbering = ReturnType<typeof numberingForm>['infer'];
 
 /** A form saves only these, so that it never undoes what someone else changed while it was open. */
 export function fieldsChangedFrom<Values extends object>(opened: Values, saved: Values) {
