@@ -1,10 +1,17 @@
-import { ownedWorkspaces, projectList } from '@focus/client';
+import { ownedWorkspaces, projectList, type ResultOf } from '@focus/client';
 
 import { useQuery } from '../../data/use-query';
 import type { FieldProps } from '../../ui/field';
 import { ProjectDot } from '../../ui/tag';
 import { NewProjectSheet } from './new-project-sheet';
 import { SelectOrAddField } from './select-or-add-field';
+
+export const projectChoice = (project: ResultOf<typeof projectList>[number]) => ({
+  value: project.id,
+  label: project.name,
+  detail: project.clientName ?? undefined,
+  leading: <ProjectDot color={project.color} />,
+});
 
 /** Picks one of the projects on which the person can record time, or makes a new one. */
 export function ProjectField({
@@ -27,12 +34,7 @@ export function ProjectField({
   const choices = projects
     .filter((project) => workspaceId === undefined || project.workspaceId === workspaceId)
     .filter((project) => project.id === value || (project.isOpenToMe && !project.archivedAt))
-    .map((project) => ({
-      value: project.id,
-      label: project.name,
-      detail: project.clientName ?? undefined,
-      leading: <ProjectDot color={project.color} />,
-    }));
+    .map(projectChoice);
 
   return (
     <SelectOrAddField
