@@ -3,6 +3,7 @@ import type { Board } from '@focus/domain';
 import { requireInWorkspace, requireOwner } from '../billing/ownership.ts';
 import { grantProjectAccess } from '../members/project-access.ts';
 import { requireAdmin } from '../members/roles.ts';
+import { withdrawBoardInvitations } from '../members/withdraw-invitations.ts';
 import type { Policies, WriteContext } from '../sync/policy.ts';
 import { findRow } from '../sync/rows.ts';
 import { handOverCards, refuseForeignColumn } from './columns.ts';
@@ -24,7 +25,10 @@ export const boardPolicies: Policies = {
         await checkReferences(context, after);
       },
     },
-    delete: tellMembers,
+    async delete(context, board) {
+      await withdrawBoardInvitations(context, board.id);
+      await tellMembers(context, board);
+    },
     async afterWrite(context, { before, after }) {
       if (before && after && after.projectId !== before.projectId) {
         await grantProjectAccess(context, after.id);

@@ -25,6 +25,8 @@ export async function surroundingsOf(reader: Reader, card: Arrival, filter?: Car
   const cards = await cardsShownIn(reader.db, { column, columns, filter });
   return {
     column,
+    columns,
+    cards,
     others: cards.where('id', '!=', card.id),
     ownRank: sql<string>`(select ${rankIn(column)} from cards where id = ${card.id})`,
   };

@@ -6,6 +6,7 @@ export { filteredFields, NO_CARD_FILTER, type CardFilter } from './card-filter.t
 export type { CardDestination } from './card-placement.ts';
 export * from './card-queries.ts';
 export * from './card-search.ts';
+export * from './card-steps.ts';
 export * from './column-actions.ts';
 export { dueCards, type DueCard } from './due-cards.ts';
 export * from './resort-warning.ts';

@@ -1,6 +1,19 @@
-import { daysBetween, MINUTE_MS, msBetween, type Day, type Instant } from '@focus/domain';
+import {
+  daysBetween,
+  MINUTE_MS,
+  msBetween,
+  type Column,
+  type Day,
+  type Instant,
+} from '@focus/domain';
 
 import type { Format } from '../../data/use-format';
+
+export const SORT_RULE_LABELS: Record<Column['sortRule'], string> = {
+  manual: 'Manual',
+  dueDate: 'Due date',
+  priority: 'Priority',
+};
 
 export const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

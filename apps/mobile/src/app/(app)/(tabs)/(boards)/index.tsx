@@ -1,1 +1,1 @@
-export { BoardsScreen as default } from '../../../../features/boards/boards-screen';
+export { BoardsScreen as default } from '../../../../features/boards/list/boards-screen';

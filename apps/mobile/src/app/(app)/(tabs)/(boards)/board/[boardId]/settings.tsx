@@ -1,0 +1,1 @@
+export { BoardSettingsScreen as default } from '../../../../../../features/boards/settings/settings-screen';
