@@ -13,13 +13,14 @@ import type { Db } from '../store/schema.ts';
 import { personName, projectName } from './session-columns.ts';
 import { filteredSessions, sessionBilledState, type TimesheetFilter } from './timesheet-filter.ts';
 
-/** Reads a week at a time, so that the screen can draw its progress, from 0 to 1, in between. */
+/** Reads a week at a time, so that the screen can draw its progress in between. */
 export async function exportTimesheet(
   device: Device,
   filter: TimesheetFilter,
-  onProgress?: (fraction: number) => void,
+  onProgress?: (percent: number) => void,
 ) {
   const { range, timeZone } = filter;
+  const daysUpTo = (day: string) => daysBetween(range.from, day) + 1;
   const rows: string[][] = [];
 
   for (let from = range.from; from <= range.to; from = addDays(from, 7)) {
@@ -27,7 +28,7 @@ export async function exportTimesheet(
     const entries = await readExported(device.store.db, { ...filter, range: { from, to } });
 
     for (const entry of entries) rows.push(timesheetCsvRow(entry, timeZone));
-    onProgress?.((daysBetween(range.from, to) + 1) / (daysBetween(range.from, range.to) + 1));
+    onProgress?.(Math.floor((100 * daysUpTo(to)) / daysUpTo(range.to)));
   }
 
   return {

@@ -1,10 +1,11 @@
 import { sql } from 'kysely';
 
-import { query, rowsWhere } from '../store/query.ts';
-import { findRow } from '../store/rows.ts';
+import { query, type ResultOf } from '../store/query.ts';
 import { ENTRY_WATCH, readEntryDays } from './entry-days.ts';
 import { projectColor, projectName, totalSec } from './session-columns.ts';
 import { filteredSessions, type TimesheetFilter } from './timesheet-filter.ts';
+
+export type ProjectTime = ResultOf<typeof timesheetTotals>['projects'][number];
 
 /** With the project that has the most time first. */
 export const timesheetTotals = (filter: TimesheetFilter) =>
@@ -36,21 +37,10 @@ export const timesheetDays = (filter: TimesheetFilter, count: number) =>
       readEntryDays(filteredSessions(db, filter), { timeZone: filter.timeZone, count }),
   });
 
-/** What time can be filed under. Archived projects and clients still have their history. */
-export const timesheetChoices = () =>
+/** Oneself, and for an owner everyone in the workspace. One row for each workspace and person. */
+export const peopleWithTime = () =>
   query({
-    key: ['timesheetChoices'],
-    watch: { projects: true, clients: true, people: true },
-    read: async ({ db }) => ({
-      projects: await db.selectFrom('projects').selectAll().orderBy('name').execute(),
-      clients: await db.selectFrom('clients').select(['id', 'name']).orderBy('name').execute(),
-      people: await db.selectFrom('people').selectAll().orderBy('displayName').execute(),
-    }),
-  });
-
-export const entryById = (sessionId: string) =>
-  query({
-    key: ['entryById', sessionId],
-    watch: { sessions: rowsWhere((session) => session.id === sessionId) },
-    read: ({ db }) => findRow(db, 'sessions', sessionId),
+    key: ['peopleWithTime'],
+    watch: { people: true },
+    read: ({ db }) => db.selectFrom('people').selectAll().orderBy('displayName').execute(),
   });

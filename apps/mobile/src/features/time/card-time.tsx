@@ -1,12 +1,57 @@
-import { cardTime } from '@focus/client';
-import { formatDuration } from '@focus/domain';
+import { cardSessions, cardTotalSec } from '@focus/client';
+import { dayOf, formatDuration } from '@focus/domain';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 
+import { useFormat } from '../../data/use-format';
+import { useTimeZone } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
-import { SectionHeading } from '../../ui/panel';
+import { Avatar } from '../../ui/avatar';
+import { Icon } from '../../ui/icon';
+import { RowGroup, Section } from '../../ui/panel';
+import { LinkRow, Row } from '../../ui/row';
+import { Touchable } from '../../ui/touchable';
+import { openEntry, timeSpanOf } from './entry-rows';
+import { useDayName } from './use-day-name';
+
+export const addTimeTo = (cardId: string) => router.push(`/entry/new?cardId=${cardId}`);
 
 export function CardTime({ cardId }: { cardId: string }) {
-  const time = useQuery(cardTime(cardId));
-  if (!time) return null;
+  const format = useFormat();
+  const dayName = useDayName();
+  const timeZone = useTimeZone();
+  const totalSec = useQuery(cardTotalSec(cardId));
+  const sessions = useQuery(cardSessions(cardId));
+  if (totalSec === undefined || !sessions) return null;
 
-  return <SectionHeading title="Logged time" trailing={formatDuration(time.totalSec)} />;
+  const { latest, count } = sessions;
+  return (
+    <Section title="Logged time" trailing={formatDuration(totalSec)}>
+      <RowGroup>
+        {latest && (
+          <Touchable onPress={() => openEntry(latest)}>
+            <Row
+              title={`${dayName(dayOf(latest.start, timeZone), 'short')} ${timeSpanOf(latest, format)}`}
+              leading={<Avatar person={{ ...latest, displayName: latest.personName }} />}
+              trailing={formatDuration(latest.durationSec)}
+            />
+          </Touchable>
+        )}
+        {count > 1 && (
+          <LinkRow
+            title={`All ${count} sessions`}
+            color="textSecondary"
+            onPress={() => router.push(`/card-time/${cardId}`)}
+          />
+        )}
+        <Touchable onPress={() => addTimeTo(cardId)}>
+          <Row
+            title="Add time"
+            color="textSecondary"
+            leading={<Icon glyph={Plus} color="textSecondary" />}
+          />
+        </Touchable>
+      </RowGroup>
+    </Section>
+  );
 }

@@ -1,0 +1,1 @@
+export { CardTimeScreen as default } from '../../../features/time/card-time-screen';
