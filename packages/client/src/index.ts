@@ -17,3 +17,4 @@ export * from './time/index.ts';
 export * from './timer/index.ts';
 export * from './today/index.ts';
 export * from './triggers/index.ts';
+export * from './widget/index.ts';

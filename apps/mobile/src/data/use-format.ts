@@ -11,6 +11,12 @@ const DAY_STYLES = {
   withYear: { day: 'numeric', month: 'short', year: 'numeric' },
   /** Thursday 11 March */
   long: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 11 March */
+  dayAndMonth: { day: 'numeric', month: 'long' },
+  /** Thursday */
+  weekday: { weekday: 'long' },
+  /** T */
+  weekdayInitial: { weekday: 'narrow' },
 } as const;
 
 /** Making a format costs far more than using one. */

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@focus/domain';
+import { SECOND_MS, stripError } from '@focus/domain';
 import type pg from 'pg';
 import { fromKysely, PgBoss } from 'pg-boss';
 
@@ -61,7 +61,8 @@ export async function startJobQueue(
           }
         } catch (error) {
           reportError(error);
-          throw error;
+          // pg-boss stores what is thrown, and an error's message can quote users' text.
+          throw stripError(error);
         }
         // More may be waiting, and they need not wait for the next poll.
         wake(job.name);

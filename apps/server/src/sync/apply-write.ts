@@ -1,5 +1,6 @@
 import {
   applyPatch,
+  isDerivedId,
   isEmptyPatch,
   parseRow,
   patchTo,
@@ -76,6 +77,12 @@ async function writeMissingRow<Table extends TableName>(
   await policy.authorize(context, wanted);
   const after = await policy.create(context, wanted);
   await insertRows(context, table, [after]);
+
+  // Another device may have made the same row earlier, and must then lose to this one.
+  if (isDerivedId(write.id) && policy.update) {
+    const times = policy.update.fields.map((field) => [field, context.changedAt] as const);
+    await updateRows(context, table, [after], { fieldTimes: Object.fromEntries(times) });
+  }
   await policy.afterWrite?.(context, { after });
 }
 
