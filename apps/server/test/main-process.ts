@@ -7,13 +7,13 @@ import { freePort } from './free-port.ts';
 
 const MAIN = path.join(import.meta.dirname, '../src/main.ts');
 
-/** The production entry point as a process, with a test server's `config`. It resolves once healthy. */
-export async function startMainProcess(config, entry = MAIN) {
-  const port = config.PORT || (await freePort());
+/** The production entry point as a process, with a test server's `settings`. It resolves once healthy. */
+export async function startMainProcess(settings, entry = MAIN) {
+  const port = Number(settings.PORT) || (await freePort());
   const url = `http://127.0.0.1:${port}`;
 
   const child = spawn(process.execPath, [entry], {
-    env: { ...process.env, ...config, PORT: port },
+    env: { ...process.env, ...settings, PORT: port },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exit = once(child, 'exit');
@@ -24,7 +24,7 @@ export async function startMainProcess(config, entry = MAIN) {
       () => false,
     );
   while (!(await isHealthy())) {
-    if (child.exitCode !== null) throw new Error('The server did not start');
+    if ((child.exitCode ?? child.signalCode) !== null) throw new Error('The server did not start');
     await setTimeout(50);
   }
 
