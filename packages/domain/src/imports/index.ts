@@ -1,1 +1,11 @@
+export * from './columns.ts';
+export * from './commands.ts';
+export type { DateOrder, OpenDate } from './dates.ts';
+export type { ExportField } from './formats.ts';
+export * from './identity.ts';
+export { comparableName, fitText } from './names.ts';
+export * from './plan.ts';
+export * from './read-time-export.ts';
+export * from './read-trello-board.ts';
 export * from './records.ts';
+export type { Steps } from './steps.ts';
