@@ -1,3 +1,4 @@
 import type { Feature } from '../feature.ts';
+import { importRoutes } from './routes.ts';
 
-export const imports: Feature = {};
+export const imports: Feature = { routes: importRoutes };

@@ -20,6 +20,7 @@ create table imported_rows (
   "table" text not null,
   "rowId" uuid not null
 );
-create index on imported_rows ("workspaceId", "table", "importId");
+create index on imported_rows ("workspaceId", "importId", "table");
+create index on imported_rows ("rowId");
 
 create index sessions_by_project_and_start on sessions ("projectId", start);
