@@ -1,0 +1,80 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+
+import { useDeviceState } from '../../data/app-context';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { TimeZoneField } from '../billing/time-zone-field';
+import { WorkspaceField } from '../billing/workspace-field';
+import { BoardSummary } from './board-summary';
+import { ProblemList } from './problem-list';
+import { StepScreen, type StepFrame } from './step-screen';
+import { TimeFindings } from './time-findings';
+import { TimeQuestions } from './time-questions';
+import { TimeSummary } from './time-summary';
+import type { Answers } from './use-answers';
+import type { OpenFile } from './use-import-file';
+import { useCounted } from './wording';
+
+/** What the file holds, and the questions that it leaves open. Nothing is written yet. */
+export function ReviewStep({
+  frame,
+  file: { name, options, plan },
+  answers,
+  onTimeZone,
+  onMatchColumns,
+  onImport,
+}: {
+  frame: StepFrame;
+  file: OpenFile;
+  answers: Answers;
+  onTimeZone: (timeZone: string) => unknown;
+  onMatchColumns: () => void;
+  onImport: () => unknown;
+}) {
+  const counted = useCounted();
+  const isOffline = useDeviceState((state) => state.connection === 'offline');
+  const isBoard = plan.source === 'trello';
+
+  return (
+    <StepScreen
+      title="Check and import"
+      frame={frame}
+      footer={
+        <>
+          {isOffline && <Banner icon={CloudOff} message="Importing needs a connection." />}
+          <Button
+            label={isBoard ? 'Import board' : `Import ${counted(plan.entries.length, 'entry')}`}
+            disabled={!isBoard && plan.entries.length === 0}
+            onPress={onImport}
+          />
+        </>
+      }
+    >
+      {isBoard ? (
+        <BoardSummary plan={plan} />
+      ) : (
+        <>
+          <TimeSummary fileName={name} plan={plan} billedThrough={answers.billedThrough} />
+          <TimeQuestions plan={plan} answers={answers} />
+        </>
+      )}
+      <TimeZoneField
+        label="Time zone"
+        hint={isBoard ? 'Decides the day on which each card is due' : 'Of the times in the file'}
+        value={options.timeZone}
+        onChange={onTimeZone}
+      />
+      <WorkspaceField
+        value={answers.workspaceId}
+        onChange={(workspaceId) => answers.give({ workspaceId })}
+      />
+      <ProblemList title={isBoard ? 'Warnings' : 'Rows left out'} problems={plan.problems} />
+      {!isBoard && (
+        <>
+          <TimeFindings plan={plan} answers={answers} />
+          <Button label="Match columns yourself" variant="neutral" small onPress={onMatchColumns} />
+        </>
+      )}
+    </StepScreen>
+  );
+}
