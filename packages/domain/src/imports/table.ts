@@ -1,15 +1,12 @@
 import Papa from 'papaparse';
 
 import { InputError } from '../input-error.ts';
-import { recogniseHeaders } from './columns.ts';
-import { looksLikeDate } from './dates.ts';
+import { findHeader } from './header-row.ts';
 import { MAX_IMPORT_ROWS } from './records.ts';
 import type { Steps } from './steps.ts';
 
 /** How much text one step reads, and so the longest that a row can be. */
 const WINDOW_LENGTH = 100_000;
-const MAX_ROWS_ABOVE_HEADER = 20;
-const SEPARATORS = [',', ';', '\t', '|'];
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */
@@ -73,34 +70,3 @@ const brokenQuotesAt = (number: number) =>
   new InputError(
     `Row ${number} has a quotation mark that is never closed. Remove it, or export the file again.`,
   );
-
-/** Among the first rows, read with each separator: the most known names, then the most cells. */
-function findHeader(opening: string) {
-  // A space after the separator would hide the quotation mark that opens a cell.
-  const spaced = SEPARATORS.map((separator) => `${separator} `).filter((separator) =>
-    opening.includes(`${separator}"`),
-  );
-
-  const candidates = [...spaced, ...SEPARATORS].flatMap((separator) =>
-    Papa.parse<string[]>(opening, {
-      delimiter: separator,
-      newline: '\n',
-      preview: MAX_ROWS_ABOVE_HEADER + 1,
-    })
-      .data.map((data, index) => ({ number: index + 1, cells: data.map((cell) => cell.trim()) }))
-      .filter(({ cells }) => !cells.some(looksLikeDate))
-      .map((row) => ({ ...row, separator, width: row.cells.filter(Boolean).length }))
-      .filter(({ width }) => width > 1)
-      .map((row) => ({ ...row, known: Object.keys(recogniseHeaders(row.cells).columns).length })),
-  );
-
-  // A line such as "Client;Acme" above a header in another language must not win.
-  const score = ({ known, width }: (typeof candidates)[number]) => known + width;
-  const [best] = candidates.sort((a, b) => score(b) - score(a) || b.width - a.width);
-  if (!best) {
-    throw new InputError(
-      'This file has no row of column names. Choose a detailed time report as CSV, or a Trello board as JSON.',
-    );
-  }
-  return best;
-}

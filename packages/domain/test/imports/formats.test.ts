@@ -94,6 +94,12 @@ describe('headers that no format has', () => {
     });
   });
 
+  test('commas in the values are not taken for the separator', () => {
+    const { headers } = read('Datum;Notiz\n18.03.2026;Logo, Farben, Schrift');
+
+    expect(headers).toMatchObject([{ name: 'Datum' }, { name: 'Notiz' }]);
+  });
+
   test('matched columns are read like any others', () => {
     const { entries } = read(GERMAN, {
       columns: { date: 0, project: 1, duration: 2, billable: 3 },
