@@ -3,13 +3,12 @@ import { billingScope, OwnerRemoval, userScope } from '@focus/domain';
 import { authenticate } from '../accounts/authenticate.ts';
 import type { App } from '../http/create-http-app.ts';
 import { notAllowed } from '../http/refusal.ts';
-import { endOwnerAccess } from '../members/project-access.ts';
-import { closeInvitations } from '../members/withdraw-invitations.ts';
 import type { Services } from '../services.ts';
-import { deleteRows, findRow } from '../sync/rows.ts';
+import { findRow } from '../sync/rows.ts';
 import { transact, type SyncTransaction } from '../sync/transaction.ts';
 import { createWorkspace } from './create-workspace.ts';
 import { requireOwner } from './ownership.ts';
+import { releaseOwner } from './release-owner.ts';
 
 export function ownerRoutes(app: App, services: Services): void {
   app.post('/api/owners/remove', { schema: { body: OwnerRemoval } }, async (request) => {
@@ -36,9 +35,7 @@ async function removeOwner(tx: SyncTransaction, { workspaceId, userId }: OwnerRe
   if (!leaving) return;
   if (owners.length === 1) throw notAllowed('A business needs an owner. Add another one first.');
 
-  await deleteRows(tx, 'owners', [leaving]);
-  await closeInvitations(tx, 'owner_invitations', { teamId: workspaceId, invitedBy: userId });
-  await endOwnerAccess(tx, leaving);
+  await releaseOwner(tx, leaving);
   await ensureAWorkspace(tx, userId);
 }
 

@@ -3,6 +3,7 @@ import { memberId, type Member } from '@focus/domain';
 import { insertRows } from '../sync/rows.ts';
 import type { SyncTransaction } from '../sync/transaction.ts';
 import { grantProjectAccess } from './project-access.ts';
+import { closeInvitations } from './withdraw-invitations.ts';
 
 type Seat = Pick<Member, 'boardId' | 'userId' | 'role'>;
 
@@ -20,6 +21,10 @@ export async function memberRow(
 }
 
 export async function addMember(tx: SyncTransaction, seat: Seat): Promise<void> {
-  await insertRows(tx, 'members', [await memberRow(tx, seat)]);
+  const member = await memberRow(tx, seat);
+
+  // An owner who inherits a board may still have an invitation to it.
+  await closeInvitations(tx, 'board_invitations', { teamId: seat.boardId, email: member.email });
+  await insertRows(tx, 'members', [member]);
   await grantProjectAccess(tx, seat.boardId);
 }

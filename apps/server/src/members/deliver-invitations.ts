@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 import type { Db } from '../db/connect.ts';
 import { findRow, insertRows } from '../sync/rows.ts';
 import type { SyncTransaction } from '../sync/transaction.ts';
-import { INVITATION_TABLES, teamOf } from './teams.ts';
+import { INVITATION_TABLES } from './tables.ts';
+import { teamOf } from './teams.ts';
 
 /** Inviting an address and its first sign-in take turns, so that one of them sees the other. */
 export async function lockInvitationsTo(tx: SyncTransaction, email: string): Promise<void> {

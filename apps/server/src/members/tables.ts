@@ -1,5 +1,8 @@
 import type { Instant } from '@focus/domain';
 
+export const INVITATION_TABLES = ['owner_invitations', 'board_invitations'] as const;
+export type InvitationTable = (typeof INVITATION_TABLES)[number];
+
 export interface MemberServerTables {
   /** Who is or was on one of a project's boards. It outlives the board, as recorded time does. */
   project_access: { userId: string; projectId: string; boardId: string; removedAt: Instant | null };

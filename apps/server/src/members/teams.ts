@@ -13,13 +13,12 @@ import type { Db } from '../db/connect.ts';
 import type { SyncTransaction } from '../sync/transaction.ts';
 import { addMember } from './add-member.ts';
 import { requireAdmin } from './roles.ts';
-
-export const INVITATION_TABLES = ['owner_invitations', 'board_invitations'] as const;
+import type { InvitationTable } from './tables.ts';
 
 /** What differs between an invitation to a board and one to own a workspace. */
 interface Team {
   scope: Scope;
-  invitationTable: (typeof INVITATION_TABLES)[number];
+  invitationTable: InvitationTable;
   requireInviter: (who: { db: Db; userId: string }) => Promise<void>;
   describe: (db: Db) => Promise<{ name: string; emails: string[] }>;
   seat: (tx: SyncTransaction, user: User) => Promise<void>;

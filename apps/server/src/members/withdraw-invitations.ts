@@ -2,12 +2,12 @@ import { billingScope, boardScope, type Invitation, type User } from '@focus/dom
 
 import { deleteRows, findRow } from '../sync/rows.ts';
 import type { SyncTransaction } from '../sync/transaction.ts';
-import { INVITATION_TABLES } from './teams.ts';
+import { INVITATION_TABLES, type InvitationTable } from './tables.ts';
 
 /** Deletes the invitations that have these values, and their invitees' copies. */
 export async function closeInvitations(
   tx: SyncTransaction,
-  table: (typeof INVITATION_TABLES)[number],
+  table: InvitationTable,
   values: Partial<Invitation>,
 ): Promise<void> {
   const invitations = await tx.db

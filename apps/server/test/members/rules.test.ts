@@ -37,6 +37,12 @@ const accept = (person, { id }) => person.call('/api/invitations/answer', { id, 
 const removeOwner = (remover, { userId }, workspaceId) =>
   remover.call('/api/owners/remove', { workspaceId, userId });
 
+const deleteAccount = (person, lostBoards = []) =>
+  person.call('/api/account/delete', {
+    email: person.email,
+    lostBoardIds: lostBoards.map(({ id }) => id),
+  });
+
 describe('invitations', () => {
   test('the invitee is mailed, and can reply to the inviter', async () => {
     const { mara, invite } = await maraAndTheo();
@@ -125,6 +131,26 @@ describe('invitations', () => {
     );
   });
 
+  test("deleting a workspace's only owner takes back anyone's invitations to it", async () => {
+    const { mara, theo, invite } = await maraAndTheo('admin');
+    const ines = await anApiPerson(server, anEmail('ines'));
+    await invite(theo, ines.email);
+    await invite(mara, ines.email, 'owner');
+
+    await deleteAccount(mara, await mara.rows('boards'));
+
+    expect(await ines.rows('received_invitations')).toEqual([]);
+  });
+
+  test("deleting the invitee's account takes their address off the board", async () => {
+    const { mara, theo, invite } = await maraAndTheo();
+    await invite(mara, theo.email);
+
+    await deleteAccount(theo);
+
+    expect(await mara.rows('board_invitations')).toEqual([]);
+  });
+
   test("a removed admin's invitations go with them, and others' stay", async () => {
     const { mara, theo, theoSeat, invite } = await maraAndTheo('admin');
     await invite(theo, anEmail());
@@ -171,6 +197,15 @@ describe('roles', () => {
     const reply = await removeOwner(theo, mara, mara.workspaceId);
 
     expect(reply.body.message).toBe('Only an owner of the business can do that.');
+  });
+
+  test("copies of invoices no longer go to a removed founder's address", async () => {
+    const { mara, theo } = await maraAndTheo('owner');
+
+    await removeOwner(theo, mara, mara.workspaceId);
+
+    const workspace = (await theo.rows('workspaces')).find(({ id }) => id === mara.workspaceId);
+    expect(workspace.email).toBeNull();
   });
 
   test('a workspace keeps an owner when both leave at once', async () => {
