@@ -3,12 +3,19 @@ import { Email, Id, MAX_NAME_LENGTH, Name, requiredText, type } from '../fields.
 import { formatInvoiceNumber } from '../invoices/numbers.ts';
 import { Percent, Rate, type Decimal } from './money.ts';
 import { Client, Project, Workspace } from './records.ts';
-import { readTypedDecimal, typedDecimal, type DecimalMark } from './typed-decimal.ts';
+import {
+  readTypedDecimal,
+  typedDecimal,
+  withWesternDigits,
+  type DecimalMark,
+} from './typed-decimal.ts';
 
 const Trimmed = type('string').pipe((typed) => typed.trim());
 
 /** Anything but digits becomes a number that every whole-number field refuses. */
-const TypedDigits = Trimmed.pipe((typed) => (/^\d+$/.test(typed) ? Number(typed) : -1));
+const TypedDigits = Trimmed.pipe(withWesternDigits, (typed) =>
+  /^\d+$/.test(typed) ? Number(typed) : -1,
+);
 
 /** Left blank, it is null. */
 export const TypedOptionalEmail = type('string').pipe(
@@ -16,26 +23,31 @@ export const TypedOptionalEmail = type('string').pipe(
   Email.or('null').configure({ message: 'Enter an email address such as name@example.com' }),
 );
 
-/** Null while the text is blank or no rate. */
+/** Null while the text is blank or no rate. A currency sign, as in €80, is passed over. */
 export function readTypedRate(typed: string, decimalMark: DecimalMark): Decimal | null {
-  const decimal = readTypedDecimal(typed, decimalMark);
+  const decimal = readTypedDecimal(typed.trim().replace(/^\p{Sc}|\p{Sc}$/u, ''), decimalMark);
   return Rate.allows(decimal) ? decimal : null;
 }
 
 /** Left blank, it is null, and the next rate in the order applies. */
 function typedOptionalRate(decimalMark: DecimalMark) {
   return type('string').pipe(
-    (typed) => (typed.trim() === '' ? null : (readTypedDecimal(typed, decimalMark) ?? '')),
+    (typed) => (typed.trim() === '' ? null : (readTypedRate(typed, decimalMark) ?? '')),
     Rate.or('null').configure({ message: 'Enter a rate of 0 or more, or leave it blank' }),
   );
+}
+
+/** With or without its sign. */
+export function typedPercent(decimalMark: DecimalMark) {
+  return Trimmed.pipe((typed) => typed.replace(/%$/, ''), typedDecimal(decimalMark, Percent));
 }
 
 export function clientForm(decimalMark: DecimalMark) {
   return Client.omit('id', 'workspaceId', 'archivedAt').merge({
     name: Trimmed.to(Name),
     billingEmail: TypedOptionalEmail,
-    defaultRate: typedDecimal(decimalMark, Rate),
-    taxPct: typedDecimal(decimalMark, Percent),
+    defaultRate: type('string').pipe((typed) => readTypedRate(typed, decimalMark) ?? '', Rate),
+    taxPct: typedPercent(decimalMark),
     paymentTermsDays: TypedDigits.to(Client.get('paymentTermsDays')),
   });
 }
@@ -59,6 +71,7 @@ export type ProjectDetails = ReturnType<typeof projectForm>['infer'];
 export const BusinessNameForm = type({
   businessName: Trimmed.to(requiredText(MAX_NAME_LENGTH, 'Enter the name that you trade under')),
   address: Workspace.get('address'),
+  country: Workspace.get('country'),
   taxId: Workspace.get('taxId'),
   paymentInstructions: Workspace.get('paymentInstructions'),
 });

@@ -10,12 +10,22 @@ const SPELLINGS = {
   ',': /^(-?)(\d*|[1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/,
 };
 
+/** Arabic and Persian keypads type their own digits. Both sets start at a multiple of 16. */
+export function withWesternDigits(typed: string): string {
+  return typed.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) =>
+    String(digit.charCodeAt(0) % 16),
+  );
+}
+
 /**
  * Reads a number as people type it: 80.5, 80,50, 1 200 or 1.200,50. Where both marks would
  * fit, as in 1,200, the device's own decimal mark decides.
  */
 export function readTypedDecimal(typed: string, decimalMark: DecimalMark): Decimal | undefined {
-  const compact = typed.replace(/[\s'’]/g, '').replace('−', '-');
+  const compact = withWesternDigits(typed)
+    .replace(/[\s'’]/g, '')
+    .replace('−', '-')
+    .replace('\u066b', decimalMark);
   const otherMark = decimalMark === '.' ? ',' : '.';
 
   const match = SPELLINGS[decimalMark].exec(compact) ?? SPELLINGS[otherMark].exec(compact);

@@ -37,7 +37,10 @@ describe('the client form', () => {
   test.each([
     ['defaultRate', '80,50', '80.50'],
     ['defaultRate', '1.200', '1200'],
+    ['defaultRate', '80 €', '80'],
+    ['defaultRate', '٨٠٫٥', '80.5'],
     ['taxPct', '7,7', '7.7'],
+    ['taxPct', '19 %', '19'],
     ['billingEmail', ' Pay@Otter.example ', 'pay@otter.example'],
     ['billingEmail', ' ', null],
     ['paymentTermsDays', ' 30', 30],
@@ -50,6 +53,7 @@ describe('the client form', () => {
     ['name', ' ', 'Enter a name'],
     ['defaultRate', '-5', 'Enter a rate of 0 or more'],
     ['defaultRate', '', 'Enter a rate of 0 or more'],
+    ['defaultRate', '80€50', 'Enter a rate of 0 or more'],
     ['defaultRate', 'eighty', 'Enter a rate of 0 or more'],
     ['billingEmail', 'pay@', 'Enter an email address such as name@example.com'],
     ['taxPct', '101', 'Enter a percentage from 0 to 100'],

@@ -2,13 +2,15 @@ import { businessProfile, editBusinessProfile } from '@focus/client';
 import { BusinessNameForm, fieldsChangedFrom, type Workspace } from '@focus/domain';
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 
+import { useAdapters } from '../../data/app-context';
 import { useBusyAction } from '../../data/use-action';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
 import { FormSheet } from '../../ui/discard-guard';
 import { FormTextField } from '../../ui/text-field';
+import { CountryField, knownCountry } from './country-field';
 import { LogoField } from './logo-field';
 import { PROFILE_INPUTS } from './profile-inputs';
 
@@ -27,11 +29,13 @@ export function BusinessNameSheet({
 }
 
 function Sheet({ workspace, onSaved, onClose }: Callbacks & { workspace: Workspace }) {
+  const { locale } = useAdapters();
   const [opened] = useState(workspace);
   const { control, formState, handleSubmit } = useForm({
     resolver: standardSchemaResolver(BusinessNameForm),
-    defaultValues: opened,
+    defaultValues: { ...opened, country: opened.country ?? knownCountry(locale.country) },
   });
+  const country = useController({ control, name: 'country' }).field;
 
   const save = useBusyAction(async (device, details: typeof BusinessNameForm.infer) => {
     await editBusinessProfile(device, workspace.id, fieldsChangedFrom(opened, details));
@@ -53,6 +57,7 @@ function Sheet({ workspace, onSaved, onClose }: Callbacks & { workspace: Workspa
         autoFocus
       />
       <FormTextField control={control} {...PROFILE_INPUTS.address} />
+      <CountryField value={country.value} onChange={country.onChange} />
       <FormTextField control={control} {...PROFILE_INPUTS.taxId} />
       <FormTextField control={control} {...PROFILE_INPUTS.paymentInstructions} />
       <LogoField workspace={workspace} />

@@ -1,4 +1,4 @@
-import { getAllCountries } from 'countries-and-timezones';
+import { getAllCountries, getCountry } from 'countries-and-timezones';
 import { useState } from 'react';
 
 import type { Choice } from '../../ui/choice-sheet';
@@ -11,6 +11,9 @@ function countryChoices(): Choice<string | null>[] {
     .map((country) => ({ value: country.id, label: country.name }));
   return [{ value: null, label: 'Not set' }, ...countries];
 }
+
+/** A device's region need not be a country: Latin America is 419. */
+export const knownCountry = (region: string | null) => getCountry(region ?? '')?.id ?? null;
 
 export function CountryField(props: {
   value: string | null;

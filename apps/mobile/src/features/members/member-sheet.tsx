@@ -9,6 +9,7 @@ import { ConfirmSheet } from '../../ui/confirm-sheet';
 import { Field } from '../../ui/field';
 import { Segmented } from '../../ui/segmented';
 import { Sheet } from '../../ui/sheet';
+import { Text } from '../../ui/text';
 import { BOARD_ROLES, ROLE_DESCRIPTIONS } from './roles';
 
 export function MemberSheet({
@@ -69,6 +70,9 @@ export function MemberSheet({
         )
       }
     >
+      <Text color="textSecondary" selectable>
+        {member.email}
+      </Text>
       <Field
         label="Role"
         hint={isOnlyAdmin ? BOARD_NEEDS_AN_ADMIN : ROLE_DESCRIPTIONS[member.role]}

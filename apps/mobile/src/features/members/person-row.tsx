@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useUserId } from '../../data/app-context';
 import { Avatar } from '../../ui/avatar';
 import { LinkRow, Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 
 /** A board's member or a workspace's owner. */
 export function PersonRow({
@@ -18,7 +19,11 @@ export function PersonRow({
   const isMe = person.userId === useUserId();
   const content = {
     title: isMe ? `${person.displayName} (you)` : person.displayName,
-    subtitle: person.email,
+    subtitle: (
+      <Text variant="meta" color="textMuted" numberOfLines={1}>
+        {person.email}
+      </Text>
+    ),
     leading: <Avatar person={person} size={40} />,
     trailing,
   };
