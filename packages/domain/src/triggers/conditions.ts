@@ -51,3 +51,8 @@ export type TriggerCondition = typeof TriggerCondition.infer;
 export type TriggerType = TriggerCondition['type'];
 
 export type HealthCondition = Exclude<TriggerCondition, { type: 'timeOfDay' }>;
+
+/** The numbers that a condition has, in the order in which a form asks for them. */
+export function thresholdNamesOf(condition: TriggerCondition): ThresholdName[] {
+  return Object.keys(THRESHOLDS).filter((name): name is ThresholdName => name in condition);
+}
