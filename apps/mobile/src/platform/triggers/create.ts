@@ -1,5 +1,6 @@
 import type { TriggerAdapters } from './types';
 
+/** For the web. Each phone platform has a file of its own. */
 export function createTriggerAdapters(): TriggerAdapters {
-  return {};
+  return { health: null, backgroundChecks: null };
 }
