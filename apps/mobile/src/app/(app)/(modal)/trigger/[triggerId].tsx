@@ -1,0 +1,1 @@
+export { EditTriggerScreen as default } from '../../../../features/triggers/edit-trigger-screen';

@@ -1,0 +1,1 @@
+export { NewTriggerScreen as default } from '../../../../features/triggers/new-trigger-screen';

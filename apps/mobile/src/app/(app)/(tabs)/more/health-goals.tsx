@@ -1,0 +1,1 @@
+export { HealthGoalsScreen as default } from '../../../../features/triggers/health-goals-screen';
