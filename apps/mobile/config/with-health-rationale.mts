@@ -19,8 +19,11 @@ export default function withHealthRationale(config: ExpoConfig): ExpoConfig {
 const named = (name: string) => ({ $: { 'android:name': name } });
 
 /** Prebuild may run over a manifest that already has the entry. */
-function replacing<Entry extends ReturnType<typeof named>>(entries: Entry[] = [], entry: Entry) {
-  return [...entries.filter(({ $ }) => $['android:name'] !== entry.$['android:name']), entry];
+function replacing<Entry extends { $?: { 'android:name': string } }>(
+  entries: Entry[] = [],
+  entry: Entry,
+) {
+  return [...entries.filter(({ $ }) => $?.['android:name'] !== entry.$?.['android:name']), entry];
 }
 
 function withActivityInManifest(config: ExpoConfig): ExpoConfig {
