@@ -8,7 +8,6 @@ import { FirstSync } from '../features/sync/first-sync';
 import { SyncBadge } from '../features/sync/sync-badge';
 import { useRefusalToasts } from '../features/sync/use-refusal-toasts';
 import { TimerHost } from '../features/timer/timer-host';
-import { TriggerHost } from '../features/triggers/trigger-host';
 import { IconButton } from '../ui/button';
 import { goBack } from '../ui/go-back';
 import { ScreenFrame } from '../ui/screen';
@@ -47,7 +46,6 @@ export function SignedInLayout() {
         />
       </Stack>
       <TimerHost />
-      <TriggerHost />
     </ScreenFrame>
   );
 }

@@ -1,3 +1,0 @@
-export function TriggerHost() {
-  return null;
-}
