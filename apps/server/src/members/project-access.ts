@@ -5,11 +5,11 @@ import type { SyncTransaction } from '../sync/transaction.ts';
 /** Lets the board's members read its project and record time on it. Call it when either changes. */
 export async function grantProjectAccess(tx: SyncTransaction, boardId: string): Promise<void> {
   const { rows } = await sql<{ userId: string }>`
-    insert into project_access ("userId", "projectId", "boardId")
+    insert into project_access ("userId", "projectId", "teamId")
     select members."userId", boards."projectId", boards.id
     from members join boards on boards.id = members."boardId"
     where boards.id = ${boardId}
-    on conflict ("userId", "projectId", "boardId") do update set "removedAt" = null
+    on conflict ("userId", "projectId", "teamId") do update set "removedAt" = null
     returning "userId"
   `.execute(tx.db);
 
@@ -24,7 +24,7 @@ export async function endProjectAccess(
     .updateTable('project_access')
     .set({ removedAt: tx.now })
     .where('userId', '=', member.userId)
-    .where('boardId', '=', member.boardId)
+    .where('teamId', '=', member.boardId)
     .where('removedAt', 'is', null)
     .execute();
 
@@ -37,9 +37,9 @@ export async function endOwnerAccess(
   { workspaceId, userId }: { workspaceId: string; userId: string },
 ): Promise<void> {
   await sql`
-    insert into project_access ("userId", "projectId", "boardId", "removedAt")
+    insert into project_access ("userId", "projectId", "teamId", "removedAt")
     select ${userId}, id, "workspaceId", ${tx.now} from projects where "workspaceId" = ${workspaceId}
-    on conflict ("userId", "projectId", "boardId") do update set "removedAt" = excluded."removedAt"
+    on conflict ("userId", "projectId", "teamId") do update set "removedAt" = excluded."removedAt"
   `.execute(tx.db);
 
   tx.publish({ type: 'accessChanged', userId });

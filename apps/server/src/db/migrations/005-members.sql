@@ -14,9 +14,9 @@ call make_synced('members');
 create table project_access (
   "userId" uuid not null references users on delete cascade,
   "projectId" uuid not null references projects on delete cascade,
-  "boardId" uuid not null,
+  "teamId" uuid not null,
   "removedAt" timestamptz,
-  primary key ("userId", "projectId", "boardId")
+  primary key ("userId", "projectId", "teamId")
 );
 
 create table board_invitations (
