@@ -1,8 +1,9 @@
 import type { ProjectTime } from '@focus/client';
 import { formatDuration } from '@focus/domain';
-import { lazy, Suspense, useMemo, useState, type ComponentType } from 'react';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useAdapters } from '../../data/app-context';
 import { Button } from '../../ui/button';
 import { HStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -10,14 +11,6 @@ import type { ProjectBarsProps } from './project-bars';
 
 const ROW_HEIGHT = 32;
 const SHOWN_AT_FIRST = 6;
-
-/** The chart library is large. A browser that is offline may lack it, and shows the figures alone. */
-const ProjectBars = lazy<ComponentType<ProjectBarsProps>>(() =>
-  import('./project-bars').then(
-    (loaded) => ({ default: loaded.ProjectBars }),
-    () => ({ default: () => null }),
-  ),
-);
 
 /** Names and totals are text, which follows the system's size and is what a screen reader hears. */
 export function ProjectChart({ projects }: { projects: ProjectTime[] }) {
@@ -47,9 +40,7 @@ export function ProjectChart({ projects }: { projects: ProjectTime[] }) {
           style={styles.bars}
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         >
-          <Suspense>
-            {width > 0 && <ProjectBars projects={shown} width={width} rowHeight={rowHeight} />}
-          </Suspense>
+          {width > 0 && <LoadedBars projects={shown} width={width} rowHeight={rowHeight} />}
         </View>
 
         <View style={styles.totals}>
@@ -73,6 +64,18 @@ export function ProjectChart({ projects }: { projects: ProjectTime[] }) {
       )}
     </View>
   );
+}
+
+/** The chart library is large, so it loads only here. If it fails to, the figures stand alone. */
+function LoadedBars(props: ProjectBarsProps) {
+  const { reportError } = useAdapters().device;
+  const [loaded, setLoaded] = useState<{ ProjectBars: ComponentType<ProjectBarsProps> }>();
+
+  useEffect(() => {
+    import('./project-bars').then(setLoaded, reportError);
+  }, [reportError]);
+
+  return loaded && <loaded.ProjectBars {...props} />;
 }
 
 const styles = StyleSheet.create({
