@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -89,8 +90,9 @@ describe('the production entry point', () => {
     });
   });
 
-  test('on SIGTERM it finishes a request under way and exits with 0, though a socket is open', async () => {
+  test('on SIGTERM it finishes a request under way and exits with 0, whatever else is connected', async () => {
     await aSocket(spare, await anApiPerson(spare));
+    await once(connect(spare.port, '127.0.0.1'), 'connect');
     const headers = { 'content-type': 'application/json', expect: '100-continue' };
     const underWay = request(`${spare.url}/api/auth/code`, { method: 'POST', headers });
     await once(underWay, 'continue');

@@ -8,6 +8,7 @@ import { InputError, MINUTE_MS, type ErrorReply } from '@focus/domain';
 import fastify, { type FastifyError } from 'fastify';
 
 import type { Dependencies } from '../dependencies.ts';
+import { closeConnectionsOnceIdle } from './close-connections.ts';
 import { addSecurityHeaders } from './headers.ts';
 import { Refusal } from './refusal.ts';
 import { compileValidator, type StandardSchemaTypes } from './validation.ts';
@@ -47,6 +48,7 @@ export async function createHttpApp({ config, logger, reportError }: Dependencie
     return { message: 'The server ran into a problem. Try again in a moment.' };
   });
 
+  closeConnectionsOnceIdle(app);
   await addSecurityHeaders(app, config);
   await app.register(cors, { origin: config.PUBLIC_URL, credentials: true });
   await app.register(cookie);
