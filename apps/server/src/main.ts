@@ -5,7 +5,6 @@ import { ConfigError, readConfig } from './config.ts';
 import { createDependencies } from './dependencies.ts';
 
 const SHUTDOWN_LIMIT_MS = 40 * SECOND_MS;
-const IDLE_CHECK_MS = 100;
 
 async function serve() {
   const config = readConfig(process.env);
@@ -15,8 +14,6 @@ async function serve() {
   /** Requests, jobs and error reports that are under way finish first. */
   function shutDown() {
     setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
-    // A connection that is busy now would otherwise be kept alive after its reply.
-    setInterval(() => app.server.closeIdleConnections(), IDLE_CHECK_MS).unref();
     void app.close();
   }
 

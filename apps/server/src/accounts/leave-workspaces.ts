@@ -1,5 +1,6 @@
 import type { Member, User } from '@focus/domain';
 
+import { releaseOwner } from '../billing/release-owner.ts';
 import { addMember } from '../members/add-member.ts';
 import { releaseMember } from '../members/release-member.ts';
 import { deleteRows, updateRows } from '../sync/rows.ts';
@@ -7,7 +8,12 @@ import type { SyncTransaction } from '../sync/transaction.ts';
 
 /** Takes a person out of the workspaces that outlive their account. Their time stays, unnamed. */
 export async function leaveWorkspaces(tx: SyncTransaction, user: User): Promise<void> {
-  await giveUpOwnership(tx, user);
+  const owned = await tx.db
+    .selectFrom('owners')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .execute();
+  for (const owner of owned) await releaseOwner(tx, owner);
 
   const seats = await tx.db
     .selectFrom('members')
@@ -26,21 +32,6 @@ export async function leaveWorkspaces(tx: SyncTransaction, user: User): Promise<
     .where('userId', '=', user.id)
     .execute();
   await updateRows(tx, 'people', people, { displayName: 'Former member' });
-}
-
-async function giveUpOwnership(tx: SyncTransaction, user: User): Promise<void> {
-  const owned = tx.db.selectFrom('owners').where('userId', '=', user.id);
-
-  // A business starts out with its founder's address.
-  const founded = await tx.db
-    .selectFrom('workspaces')
-    .selectAll()
-    .where('id', 'in', owned.select('workspaceId'))
-    .where('email', '=', user.email)
-    .execute();
-  await updateRows(tx, 'workspaces', founded, { email: null });
-
-  await deleteRows(tx, 'owners', await owned.selectAll().execute());
 }
 
 /** A board with no admin left passes to the workspace's longest-standing owner. */

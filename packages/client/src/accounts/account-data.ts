@@ -1,6 +1,7 @@
 import { MINUTE_MS, type DeleteAccountRequest, type LostBoard } from '@focus/domain';
 
 import type { Device } from '../device.ts';
+import { stopTimer } from '../timer/timer-actions.ts';
 import { clearDevice } from './sign-out.ts';
 
 /** The server goes through years of work before it answers. */
@@ -20,6 +21,9 @@ export function fetchLostBoards(device: Device): Promise<LostBoard[]> {
 export async function deleteAccount(device: Device, body: DeleteAccountRequest): Promise<void> {
   // Time in other people's businesses outlives the account, so it must get there first.
   await device.sync.now();
+  await stopTimer(device);
+  await device.sync.now();
+
   await device.api.call({ path: '/api/account/delete', body, timeoutMs });
 
   await device.sync.stop();
