@@ -4,6 +4,8 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { AppContext, type LaunchedApp } from '../data/app-context';
 import { createQueryCache, followDevice } from '../data/use-query';
+import { clearFilesOnSignOut } from '../features/accounts/clear-files-on-sign-out';
+import { OpenInOtherTab } from '../features/accounts/open-in-other-tab';
 import { OpeningFailed } from './opening-failed';
 
 /** Renders its children once the device's database is open. Until then the splash screen stays. */
@@ -18,9 +20,10 @@ export function AppProvider({ app, children }: { app: LaunchedApp; children: Rea
   }, [app]);
 
   useEffect(() => device && followDevice(cache, device), [cache, device]);
+  useEffect(() => device && clearFilesOnSignOut(device, app.adapters.accounts), [app, device]);
 
   if (failure) return <OpeningFailed error={failure.error} />;
-  if (!context) return null;
+  if (!context) return <OpenInOtherTab adapters={app.adapters} />;
 
   return (
     <AppContext value={context}>

@@ -1,6 +1,7 @@
-import { CODE_LENGTH } from '@focus/domain';
+import { CODE_LENGTH, formatTimerDigits, msBetween, SECOND_MS, type Instant } from '@focus/domain';
 import { TextInput, View } from 'react-native';
 
+import { useNow } from '../../data/use-now';
 import { Field, useFieldStyles } from '../../ui/field';
 import { HStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -9,10 +10,12 @@ import { makeStyles } from '../../ui/theme';
 /** One real input lies unseen over the boxes, so that autofill and paste work as they do anywhere. */
 export function CodeField({
   value,
+  expiresAt,
   onChange,
   error,
 }: {
   value: string;
+  expiresAt: Instant;
   onChange: (code: string) => void;
   error?: string;
 }) {
@@ -20,7 +23,7 @@ export function CodeField({
   const styles = useStyles();
 
   return (
-    <Field label="Six-digit code" error={error}>
+    <Field label="Six-digit code" aside={<Countdown expiresAt={expiresAt} />} error={error}>
       <View>
         <HStack aria-hidden gap="sm">
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -51,6 +54,16 @@ export function CodeField({
         />
       </View>
     </Field>
+  );
+}
+
+function Countdown({ expiresAt }: { expiresAt: Instant }) {
+  const leftSec = Math.floor(msBetween(useNow(SECOND_MS), expiresAt) / SECOND_MS);
+
+  return (
+    <Text variant="meta" color={leftSec > 0 ? 'textMuted' : 'danger'} tabular>
+      {leftSec > 0 ? `Expires in ${formatTimerDigits(leftSec)}` : 'Expired'}
+    </Text>
   );
 }
 

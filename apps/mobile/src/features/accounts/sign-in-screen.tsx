@@ -1,21 +1,23 @@
 import { CODE_LENGTH } from '@focus/domain';
-import { Image, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Check from 'lucide-react-native/icons/check';
 
-import icon from '../../../assets/icon-rounded.png';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Icon } from '../../ui/icon';
 import { HStack, VStack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { EMAIL_INPUT, TextField } from '../../ui/text-field';
-import { space } from '../../ui/tokens';
 import { CodeField } from './code-field';
-import { useCodeSignIn } from './use-code-sign-in';
+import { OtherPersonSheet } from './other-person-sheet';
+import { SignInAlternatives } from './sign-in-alternatives';
+import { SignInWelcome } from './sign-in-welcome';
+import { useSignIn } from './use-sign-in';
 
 export function SignInScreen() {
-  const form = useCodeSignIn();
-  const { top } = useSafeAreaInsets();
+  const form = useSignIn();
+  const { problems, busyStep, codeExpiresAt } = form;
+  const generalProblem = problems.server ?? problems.passkey;
 
   function typeCode(code: string) {
     form.setCode(code);
@@ -27,45 +29,41 @@ export function SignInScreen() {
       title="Sign in"
       footer={
         <>
-          {form.problem?.field === 'none' && (
-            <Banner tone="danger" message={form.problem.message} />
-          )}
-          {form.isCodeSent ? (
-            <Button label="Sign in" busy={form.isBusy} onPress={() => form.submitCode(form.code)} />
+          {generalProblem !== undefined && <Banner tone="danger" message={generalProblem} />}
+          {codeExpiresAt ? (
+            <Button
+              label="Sign in"
+              busy={busyStep === 'code'}
+              onPress={() => form.submitCode(form.code)}
+            />
           ) : (
-            <Button label="Email me a code" busy={form.isBusy} onPress={form.sendCode} />
+            <Button label="Email me a code" busy={busyStep === 'email'} onPress={form.sendCode} />
           )}
+          <SignInAlternatives isBusy={busyStep === 'passkey'} onPasskey={form.submitPasskey} />
         </>
       }
     >
-      <VStack gap="sm" style={{ marginTop: top + space.xxl, marginBottom: space.sm }}>
-        <Image aria-hidden source={icon} style={styles.icon} />
-        <Text role="heading" variant="largeTitle">
-          {'Focus on the work.\nBill every hour.'}
-        </Text>
-        <Text color="textSecondary" style={styles.lead}>
-          {'Sign in or create your account.\nNo password needed.'}
-        </Text>
-      </VStack>
+      <SignInWelcome />
 
       <TextField
         {...EMAIL_INPUT}
         label="Email"
+        aside={codeExpiresAt !== undefined && <CodeSent />}
         autoComplete="email"
         returnKeyType="send"
         value={form.email}
         onChangeText={form.setEmail}
         onSubmitEditing={() => void form.sendCode()}
-        hint={form.isCodeSent ? 'Code sent. It works for 10 minutes.' : undefined}
-        error={form.problem?.field === 'email' ? form.problem.message : undefined}
+        error={problems.email}
       />
 
-      {form.isCodeSent && (
+      {codeExpiresAt !== undefined && (
         <VStack>
           <CodeField
             value={form.code}
+            expiresAt={codeExpiresAt}
             onChange={typeCode}
-            error={form.problem?.field === 'code' ? form.problem.message : undefined}
+            error={problems.code}
           />
           <HStack wrap>
             <Text variant="callout" color="textSecondary">
@@ -75,17 +73,30 @@ export function SignInScreen() {
               label="Resend code"
               variant="plain"
               small
-              disabled={form.isBusy}
+              busy={busyStep === 'email'}
               onPress={form.sendCode}
             />
           </HStack>
         </VStack>
       )}
+
+      {form.heldSignIn && (
+        <OtherPersonSheet
+          onConfirm={form.heldSignIn.discardAndGoOn}
+          onClose={form.dropHeldSignIn}
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  icon: { width: 64, height: 64, marginBottom: space.gutter },
-  lead: { lineHeight: 24 },
-});
+function CodeSent() {
+  return (
+    <HStack role="status" aria-live="polite" gap="xs">
+      <Icon glyph={Check} color="success" size={16} />
+      <Text variant="meta" weight="medium" color="success">
+        Code sent
+      </Text>
+    </HStack>
+  );
+}
