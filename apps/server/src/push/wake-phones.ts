@@ -31,13 +31,14 @@ export const wakePhones: Job<Caller> = {
     if (tickets.length === 0) return;
     await services.jobs.enqueue(services.db, {
       job: readPushReceipts,
-      data: { tickets },
+      // Deleting an account removes the jobs that name it, and these hold its tokens.
+      data: { userId: author.userId, tickets },
       delayMs: RECEIPT_DELAY_MS,
     });
   },
 };
 
-export const readPushReceipts: Job<{ tickets: PushTicket[] }> = {
+export const readPushReceipts: Job<{ userId: string; tickets: PushTicket[] }> = {
   name: 'read-push-receipts',
   async run(services, { tickets }) {
     await handleFailures(services, await services.pushSender.readReceipts(tickets));

@@ -60,7 +60,7 @@ export async function watchTimer(parts: {
       // A timeout of more than 24 days would overflow and fire at once.
       nextChange = setTimeout(
         refreshSoon,
-        Math.min(msBetween(now(), latest.state.changesAt), DAY_MS),
+        Math.min(Math.max(msBetween(now(), latest.state.changesAt), 0), DAY_MS),
       );
     }
   }

@@ -12,8 +12,9 @@ import {
   stopTimer,
 } from '../../src/index.ts';
 import { aBoardWithCard } from '../builders.ts';
-import { goOffline, goOnline, rowsOf, syncAll } from '../test-device.ts';
+import { goOffline, goOnline, rowsOf } from '../test-device.ts';
 import { worldForFile } from '../world-for-file.ts';
+import { durationsEverywhere } from './durations.ts';
 
 const { server, aDevice, anotherDeviceOf, advance, restart } = await worldForFile();
 
@@ -24,14 +25,6 @@ async function aFocus() {
   await startFocus(phone, cardId);
   await phone.sync.now();
   return { phone, web: await anotherDeviceOf(phone), cardId };
-}
-
-const durationsOn = async (device) =>
-  (await rowsOf(device, 'sessions')).map((session) => session.durationSec);
-
-async function durationsEverywhere(...devices) {
-  await syncAll(...devices);
-  return Promise.all(devices.map(durationsOn));
 }
 
 test('a device that sleeps through the focus records only the focus', async () => {

@@ -90,7 +90,8 @@ function advance(progress: Progress, to: Instant, totalMs: number): Progress {
   if (progress.status === 'running') {
     const usedMs = Math.min(progress.usedMs + passedMs, totalMs);
     const since = addMs(progress.since, usedMs - progress.usedMs);
-    return { status: usedMs === totalMs ? 'finished' : 'running', usedMs, since };
+    if (usedMs < totalMs) return { status: 'running', usedMs, since };
+    return advance({ status: 'finished', usedMs, since }, to, totalMs);
   }
   if (progress.status !== 'stopped' && passedMs >= WAIT_LIMIT_MS[progress.status]) {
     return { ...progress, status: 'stopped' };
