@@ -1,6 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { PanGestureConfig } from 'react-native-gesture-handler';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -10,13 +10,16 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
 
+import { VStack } from '../../../ui/layout';
 import { TOUCH_TARGET } from '../../../ui/tokens';
 import type { BoardDrag } from './board-drag';
 import { liftedAt, type Landing, type Lifted, type Point } from './board-geometry';
-import { DragSurface } from './drag-surface';
+import { BrowserInput } from './browser-input';
 import { GLIDE } from './giving-way';
 import { playLiftHaptic } from './lift-haptic';
 
+/** A finger that moves sooner than this is scrolling. A mouse drags at once. */
+const HOLD_MS = 280;
 /** A finger that has moved less than this is only trembling. */
 const TREMBLE = 12;
 
@@ -30,9 +33,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Turns a finger on its children into a drag, and draws what is lifted above them. */
+/**
+ * Turns a finger on its children into a drag, and draws what is lifted above them. One gesture
+ * serves the whole board, since a card's own would end when its list recycled it.
+ */
 export function DragArea({ drag, canLift, onDrop, onSettled, renderLifted, children }: Props) {
   const { moveTo, finish } = drag;
+  const [isMouse, setIsMouse] = useState(false);
   const pressedAt = useSharedValue({ x: 0, y: 0 });
   const finger = useSharedValue({ x: 0, y: 0 });
   const isDragging = () => drag.state.getState().lifted !== undefined;
@@ -61,36 +68,37 @@ export function DragArea({ drag, canLift, onDrop, onSettled, renderLifted, child
     }, GLIDE.duration);
   }
 
-  const pan: PanGestureConfig = {
+  const pan = usePanGesture({
     testID: 'board-drag',
+    activateAfterLongPress: isMouse ? 0 : HOLD_MS,
     // A long press in the field that adds a card is for pasting.
     hitSlop: { bottom: -TOUCH_TARGET },
     onBegin: ({ x, y }) => {
-      'worklet';
       pressedAt.set({ x, y });
     },
     onActivate: ({ x, y }) => {
-      'worklet';
       finger.set({ x, y });
       scheduleOnRN(lift, pressedAt.get());
     },
     onUpdate: ({ x, y }) => {
-      'worklet';
       const origin = pressedAt.get();
       finger.set({ x, y });
       scheduleOnRN(moveTo, { x, y }, Math.hypot(x - origin.x, y - origin.y) > TREMBLE);
     },
     onDeactivate: ({ canceled }) => {
-      'worklet';
       scheduleOnRN(canceled ? finish : drop);
     },
-  };
+  });
 
   return (
-    <DragSurface pan={pan} isDragging={isDragging}>
-      {children}
-      <UnderFinger drag={drag} finger={finger} renderLifted={renderLifted} />
-    </DragSurface>
+    <BrowserInput isDragging={isDragging} onPointer={setIsMouse}>
+      <GestureDetector gesture={pan} touchAction="manipulation">
+        <VStack grow collapsable={false}>
+          {children}
+          <UnderFinger drag={drag} finger={finger} renderLifted={renderLifted} />
+        </VStack>
+      </GestureDetector>
+    </BrowserInput>
   );
 }
 

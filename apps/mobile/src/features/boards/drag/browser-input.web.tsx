@@ -1,15 +1,9 @@
 import type { MouseEvent, TouchEvent } from 'react';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 
-import { VStack } from '../../../ui/layout';
-import { HOLD_MS, type DragSurfaceProps } from './drag-surface-props';
+import type { BrowserInputProps } from './browser-input-props';
 
-/** A finger starts the pan with a long press, and a mouse at once. */
-export function DragSurface({ pan, isDragging, children }: DragSurfaceProps) {
-  const holdMs = useSharedValue(HOLD_MS);
-  const gesture = usePanGesture({ ...pan, activateAfterLongPress: holdMs });
-
+/** Keeps the browser's own scrolling and clicks out of a drag. */
+export function BrowserInput({ isDragging, onPointer, children }: BrowserInputProps) {
   /** The listener goes on the touched element, which gets the moves even once it is off the page. */
   function keepFromScrolling({ target }: TouchEvent) {
     const touch = new AbortController();
@@ -28,13 +22,11 @@ export function DragSurface({ pan, isDragging, children }: DragSurfaceProps) {
   return (
     <div
       style={{ display: 'contents' }}
-      onPointerOver={({ pointerType }) => holdMs.set(pointerType === 'mouse' ? 0 : HOLD_MS)}
+      onPointerOver={({ pointerType }) => onPointer(pointerType === 'mouse')}
       onTouchStart={keepFromScrolling}
       onClickCapture={swallowClick}
     >
-      <GestureDetector gesture={gesture} touchAction="manipulation">
-        <VStack grow>{children}</VStack>
-      </GestureDetector>
+      {children}
     </div>
   );
 }

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export interface BrowserInputProps {
+  isDragging: () => boolean;
+  onPointer: (isMouse: boolean) => void;
+  children: ReactNode;
+}
