@@ -144,15 +144,15 @@
         <li>Your email address, name, time zone and settings.</li>
         <li>
           Your boards, cards, timer runs, recorded time, clients, rates, business details, invoices
-          and payments, including what you import.
+          and payments, including what you import, and the addresses of people you invite.
         </li>
         <li>
           The name of each signed-in device, when it was last seen and its push token, and the
           public key of each passkey.
         </li>
         <li>
-          For about a day, a keyed hash of the IP and email address of each sign-in attempt, to
-          limit guessing.
+          To limit guessing, keyed hashes of each sign-in attempt's IP address, for up to 2 hours,
+          and of its email address, for about a day.
         </li>
       </ul>
       <p>
@@ -172,8 +172,8 @@
           its clients, rates and invoices.
         </li>
         <li>
-          Someone you invite sees your name and the board's. A client sees the invoices that you
-          send them.
+          Someone you invite sees your name and email address, and the name and size of the board or
+          business. A client sees the invoices that you send them.
         </li>
       </ul>
 
@@ -190,8 +190,9 @@
         </li>
         <li>
           <strong>Error reports.</strong> Where it is set up, Raygun gets a fault's time, type,
-          message and place in the code, with the versions of the app and the system. A report names
-          no account. Raygun sees the IP address that it comes from.
+          error code and place in the program, with the versions of the app and the system. A report
+          names no account, and holds nothing that you wrote. Raygun sees the IP address that it
+          comes from.
         </li>
       </ul>
 
