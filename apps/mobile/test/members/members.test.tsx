@@ -135,5 +135,5 @@ test('accepting an invite on Boards puts the board in the list', async () => {
 
   await press('Accept invite to Spring catalogue');
 
-  expect(await screen.findByRole('button', { name: /^Spring catalogue/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: /Spring catalogue.*2 members/ })).toBeVisible();
 });
