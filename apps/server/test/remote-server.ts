@@ -5,7 +5,8 @@ export function remoteServer({ url, controlUrl }) {
     async (...args) => {
       const response = await fetch(`${controlUrl}/${name}`, {
         method: 'POST',
-        headers: { 'content-type': 'application/json' },
+        // A kept connection can time out unnoticed while Jest is busy loading the next file.
+        headers: { 'content-type': 'application/json', connection: 'close' },
         body: JSON.stringify(args),
       });
       const text = await response.text();

@@ -14,7 +14,11 @@ export function createTestNetwork() {
     if (isOffline) throw new TypeError('Network request failed');
 
     requests.push({ path, body: init.body });
-    const response = await fetch(url, init);
+    // A kept connection can time out unnoticed while a test runner is busy loading the next file.
+    const response = await fetch(url, {
+      ...init,
+      headers: { ...init.headers, connection: 'close' },
+    });
 
     if (path === pathOfLostReply || isOffline) {
       pathOfLostReply = undefined;

@@ -1,4 +1,5 @@
 import { Change, earlierOf, InputError, type, type ChangeResult } from '@focus/domain';
+import { sql } from 'kysely';
 import pg from 'pg';
 
 import type { Caller } from '../accounts/authenticate.ts';
@@ -23,16 +24,13 @@ export function createChangeApplier(services: Services, features: Feature[]) {
 
     const scopes = change.writes.map((write) => write.scope);
     return transact(services, scopes, async (tx) => {
-      // A repeat locks the same scopes, so by now the first try has committed or failed.
-      const firstResult = await findResult(tx.db, caller, change.id);
-      if (firstResult) return firstResult;
-
       const context = { ...tx, ...caller, changedAt: earlierOf(change.at, tx.now) };
       for (const write of change.writes) await applyWrite(context, policies, write);
       for (const feature of features) await feature.afterChange?.(context, change);
 
       const result: ChangeResult = { id: change.id, status: 'accepted', versions: tx.versions };
-      await insertResult(tx.db, caller, result).execute();
+      // Repeats are rare, so they are found last and rolled back, which spares the rest a query.
+      if (!(await recordResult(tx.db, caller, result))) throw invalid('This change is a repeat.');
       return result;
     });
   }
@@ -55,24 +53,27 @@ export function createChangeApplier(services: Services, features: Feature[]) {
       if (reason === undefined) throw error;
 
       const refusal: ChangeResult = { id: sent.id, status: 'refused', reason };
-      await insertResult(services.db, caller, refusal)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-      return (await findResult(services.db, caller, sent.id)) ?? refusal;
+      const isFirst = await recordResult(services.db, caller, refusal);
+      return isFirst ? refusal : firstResult(services.db, caller, sent.id);
     }
   };
 }
 
-function insertResult(db: Db, { userId }: Caller, result: ChangeResult) {
-  return db.insertInto('changes').values({ userId, id: result.id, result });
+/** False if the change has been answered before. */
+async function recordResult(db: Db, { userId }: Caller, result: ChangeResult): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    insert into changes ("userId", id, result) values (${userId}, ${result.id}, ${result})
+    on conflict do nothing
+  `.execute(db);
+  return numAffectedRows === 1n;
 }
 
-async function findResult(db: Db, { userId }: Caller, id: string) {
-  const change = await db
+async function firstResult(db: Db, { userId }: Caller, id: string): Promise<ChangeResult> {
+  const { result } = await db
     .selectFrom('changes')
     .select('result')
     .where('userId', '=', userId)
     .where('id', '=', id)
-    .executeTakeFirst();
-  return change?.result;
+    .executeTakeFirstOrThrow();
+  return result;
 }

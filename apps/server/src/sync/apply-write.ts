@@ -36,22 +36,21 @@ export async function applyWrite<Table extends TableName>(
   if (!policy) throw readOnly();
   const target = { table, policy };
 
-  let stored = await findStoredRow(context.db, write);
+  let stored = await findStoredRow<Table>(context.db, write);
   if (!stored && write.op !== 'create' && policy.whenMissing) {
     await policy.whenMissing(context, write.id);
-    stored = await findStoredRow(context.db, write);
+    stored = await findStoredRow<Table>(context.db, write);
   }
   if (!stored) return writeMissingRow(context, target, write);
 
-  const { fieldTimes, ...fields } = stored;
-  const row = parseRow(table, fields);
+  const { row } = stored;
   await policy.authorize(context, row);
 
   if (write.op === 'delete') return remove(context, target, row);
 
   // Two devices can both create a row whose id is derived. The second one edits it.
   const patch = write.op === 'update' ? write : patchTo(table, row, write.fields);
-  return update(context, target, { row, fieldTimes }, patch);
+  return update(context, target, stored, patch);
 }
 
 async function writeMissingRow<Table extends TableName>(

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as wait } from 'node:timers/promises';
 
 import { SECOND_MS, type Alert, type Versions } from '@focus/domain';
 import pg from 'pg';
@@ -7,6 +8,8 @@ import type { Dependencies } from '../dependencies.ts';
 
 const CHANNEL = 'focus_events';
 const RECONNECT_MS = SECOND_MS;
+/** The events of this long go to the other processes in one statement. */
+const GATHER_MS = 10;
 
 /** Events name scopes and people, and never hold rows. */
 export type ServerEvent =
@@ -58,21 +61,26 @@ export async function openEventBus(
   }
   await listen();
 
+  const unsent: ServerEvent[] = [];
+  let sending: Promise<void> | undefined;
+
+  async function sendTogether() {
+    await wait(GATHER_MS);
+    sending = undefined;
+
+    const notices = unsent.splice(0).map((event) => JSON.stringify({ processId, event }));
+    await pool.query(`select pg_notify('${CHANNEL}', notice) from unnest($1::text[]) as notice`, [
+      notices,
+    ]);
+  }
+
   return {
     publish(events) {
       if (events.length === 0) return;
-      events.forEach(deliver);
 
-      const notices = events
-        .flatMap(splitByScope)
-        .map((event) => JSON.stringify({ processId, event }));
-      pool
-        .query({
-          name: 'notify',
-          text: `select pg_notify('${CHANNEL}', notice) from unnest($1::text[]) as notice`,
-          values: [notices],
-        })
-        .catch(warn);
+      events.forEach(deliver);
+      unsent.push(...events.flatMap(splitByScope));
+      sending ??= sendTogether().catch(warn);
     },
 
     subscribe: (listener) => void listeners.push(listener),
@@ -80,6 +88,7 @@ export async function openEventBus(
     async close() {
       isClosed = true;
       clearTimeout(reconnection);
+      await sending;
       await client.end();
     },
   };

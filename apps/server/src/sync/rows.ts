@@ -32,12 +32,21 @@ export async function findRow<Table extends TableName>(
 }
 
 /** The row's fields, and when each was last written, if the row is in that scope. */
-export async function findStoredRow(db: Db, { table, id, scope }: RowAddress) {
-  const { rows } = await sql<{ fieldTimes: FieldTimes }>`
+export async function findStoredRow<Table extends TableName>(
+  db: Db,
+  { table, id, scope }: RowAddress & { table: Table },
+) {
+  const {
+    rows: [row],
+  } = await sql<Rows[Table] & { fieldTimes?: FieldTimes }>`
     select ${columnList(tables[table].fields)}, "fieldTimes" from ${sql.table(table)}
     where id = ${id} and scope = ${scope}
   `.execute(db);
-  return rows[0];
+  if (!row) return undefined;
+
+  const fieldTimes = row.fieldTimes ?? {};
+  delete row.fieldTimes;
+  return { row, fieldTimes };
 }
 
 export async function insertRows<Table extends TableName>(
