@@ -7,6 +7,10 @@ export function endOfEntry(entry: Pick<Session, 'start' | 'durationSec'>): Insta
   return addMs(entry.start, entry.durationSec * SECOND_MS);
 }
 
+export function startOfMinute(instant: Instant): Instant {
+  return `${instant.slice(0, 16)}:00.000Z`;
+}
+
 /** To the minute, as 09:30. */
 export function clockTimeOf(instant: Instant, timeZone: string): string {
   return wallClockOf(instant, timeZone).slice(11, 16);
