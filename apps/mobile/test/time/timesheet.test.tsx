@@ -1,4 +1,4 @@
-import { entryById } from '@focus/client';
+import { editEntry, entryById } from '@focus/client';
 import { aBoardWithCard } from '@focus/client/test/builders';
 import { goOffline, rowsOf } from '@focus/client/test/test-device';
 import { anEntry, billTime } from '@focus/client/test/time/builders';
@@ -140,6 +140,23 @@ describe('an entry', () => {
     expect((await app.device.read(entryById(entryId))).durationSec).toBe(8100);
   });
 
+  test('keeps a correction that arrives while its note is being typed', async () => {
+    const { app, entryId } = await aWeekOnTwoProjects();
+    await show(app, `/entry/${entryId}`);
+    await fillIn('Note', 'Guest path');
+    await editEntry(app.device, entryId, { durationSec: 600 });
+    await screen.findByDisplayValue('0:10');
+
+    await press('Save');
+
+    await waitFor(async () =>
+      expect(await app.device.read(entryById(entryId))).toMatchObject({
+        note: 'Guest path',
+        durationSec: 600,
+      }),
+    );
+  });
+
   test('comes back when its deletion is undone', async () => {
     await show((await aWeekOnTwoProjects()).app, '/time');
     await press(/Checkout flow/);
@@ -159,5 +176,16 @@ describe('an entry', () => {
 
     expect(await screen.findByText(/This time is on an invoice/)).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+  });
+
+  test('that is billed leads an owner to its invoice', async () => {
+    const { app, storefront } = await aWeekOnTwoProjects();
+    await billTime(app.device, storefront);
+    await show(app, '/time');
+    await press(/Checkout flow.*Billed/);
+
+    await press('Open invoice');
+
+    expect(await screen.findByRole('button', { name: 'Record payment' })).toBeVisible();
   });
 });

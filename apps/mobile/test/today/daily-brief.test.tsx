@@ -39,7 +39,7 @@ describe('Today', () => {
   test('a ticked card leaves the list', async () => {
     await show((await aMorning()).app, '/today');
 
-    await press('Finish Search', 'checkbox');
+    await press('Complete Search', 'checkbox');
 
     expect(await screen.findByText('Good morning, Mara. One card needs you.')).toBeVisible();
   });

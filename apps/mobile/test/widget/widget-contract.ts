@@ -81,7 +81,7 @@ export function describeWidget(homeScreen: {
 
   test('a second tap on a box reopens the card', async () => {
     const { app, cardId, columnIds } = await anAppWithWidget(homeScreen);
-    await homeScreen.tap('Finish Checkout flow');
+    await homeScreen.tap('Complete Checkout flow');
     await waitFor(() => expect(homeScreen.texts()).toContain('0 left today'));
 
     await homeScreen.tap('Reopen Checkout flow');
@@ -94,7 +94,7 @@ export function describeWidget(homeScreen: {
     await goOffline(app.device);
     await endProcess(app);
 
-    const device = await homeScreen.tapWithAppClosed('Finish Checkout flow', app);
+    const device = await homeScreen.tapWithAppClosed('Complete Checkout flow', app);
     await waitFor(() => expect(homeScreen.texts()).toContain('0 left today'));
     await goOnline(device);
 

@@ -67,7 +67,7 @@ describeWidget(homeScreen);
 
 test('a tap that Android delivers again does not finish the card again', async () => {
   const { app, cardId, columnIds } = await anAppWithWidget(homeScreen);
-  const click = clickOn('Finish Checkout flow');
+  const click = clickOn('Complete Checkout flow');
   await runTask(click);
   await moveCard(app.device, cardId, { columnId: columnIds[1] });
 

@@ -104,7 +104,7 @@ test('a box shows its tick at once with the app closed', async () => {
   const { app } = await anAppWithWidget(homeScreen);
   await endProcess(app);
 
-  await tap('Finish Checkout flow');
+  await tap('Complete Checkout flow');
 
   expect(drawn().find((node) => node.type === 'Image').systemName).toBe('checkmark.square.fill');
 });
@@ -112,7 +112,7 @@ test('a box shows its tick at once with the app closed', async () => {
 test('a tick from a page that has since turned over is still applied', async () => {
   const { app, cardId, doneColumnId } = await anAppWithWidget(homeScreen);
   await endProcess(app);
-  await tap('Finish Checkout flow');
+  await tap('Complete Checkout flow');
   await server.advance(2 * DAY_MS);
 
   const device = await startProcess(app);
@@ -124,7 +124,7 @@ test('a redraw keeps a tick that the app has not taken', async () => {
   const { app, cardId } = await anAppWithWidget(homeScreen);
   const adapter = app.adapters.widget.homeScreen;
   await endProcess(app);
-  await tap('Finish Checkout flow');
+  await tap('Complete Checkout flow');
 
   await adapter.show([currentEntry().props.page], []);
 

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { memberId } from '@focus/domain';
+import { memberId, personId } from '@focus/domain';
 import { describe, expect, test } from 'vitest';
 
+import { insertRows } from '../../src/sync/rows.ts';
+import { transact } from '../../src/sync/transaction.ts';
 import { anApiBoard, anApiPerson, creating, deleting, updating } from '../api-person.ts';
 import { serverForFile } from '../server-for-file.ts';
 
@@ -72,6 +74,21 @@ describe('who may record time', () => {
     const { reason } = await record(owner, aSession(await anApiPerson(server)));
 
     expect(reason).toBe('That person has not worked for this business.');
+  });
+
+  test('an owner records time for a person who has no account', async () => {
+    const { owner, aSession } = await aTeam();
+    const { workspaceId } = owner;
+    const userId = randomUUID();
+    const imported = {
+      id: personId(workspaceId, userId),
+      workspaceId,
+      userId,
+      displayName: 'Ines',
+    };
+    await transact(server.services, [], (tx) => insertRows(tx, 'people', [imported]));
+
+    expect((await record(owner, aSession(imported))).status).toBe('accepted');
   });
 
   test.each([

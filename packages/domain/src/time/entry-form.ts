@@ -1,5 +1,5 @@
 import { dayOf, daysBetween } from '../calendar/days.ts';
-import { Day, Id, type, type Instant } from '../fields.ts';
+import { Day, Id, MAX_TITLE_LENGTH, requiredText, type, type Instant } from '../fields.ts';
 import { clockTimeOf, durationSecUntil, endOfEntry, entryStartAt } from './entry-times.ts';
 import { formatExactDuration } from './format-duration.ts';
 import { Session } from './records.ts';
@@ -19,15 +19,9 @@ export const ENTRY_FIELDS = [
 ] as const;
 export type EntryFields = Pick<Session, (typeof ENTRY_FIELDS)[number]>;
 
-export const EntryForm = Session.pick(
-  'userId',
-  'boardId',
-  'cardId',
-  'task',
-  'note',
-  'isBillable',
-).merge({
+export const EntryForm = Session.pick('userId', 'boardId', 'cardId', 'note', 'isBillable').merge({
   projectId: Id.configure({ message: 'Choose a project' }),
+  task: requiredText(MAX_TITLE_LENGTH, 'Enter a task, or choose a card'),
   day: Day,
   startTime: TypedTime,
   endTime: TypedTime,

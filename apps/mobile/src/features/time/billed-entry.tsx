@@ -8,7 +8,6 @@ import { useTimeZone } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { goBack } from '../../ui/go-back';
 import { RowGroup } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
@@ -20,11 +19,7 @@ export function BilledEntry({ entry }: { entry: Session }) {
   const format = useFormat();
   const day = dayOf(entry.start, useTimeZone());
   const isOwner = useQuery(ownedWorkspaces())?.some(({ id }) => id === entry.workspaceId);
-
-  function openInvoice() {
-    goBack();
-    router.push(`/invoices/${entry.invoiceId}`);
-  }
+  const openInvoice = () => router.dismissTo(`/invoices/${entry.invoiceId}`);
 
   return (
     <Screen

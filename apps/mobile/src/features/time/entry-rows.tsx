@@ -7,7 +7,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { useUserId } from '../../data/app-context';
 import { useFormat, type Format } from '../../data/use-format';
-import { Icon } from '../../ui/icon';
+import { Icon, type Glyph } from '../../ui/icon';
 import { HStack } from '../../ui/layout';
 import { Row } from '../../ui/row';
 import { ProjectLine, Tag } from '../../ui/tag';
@@ -61,10 +61,11 @@ export function TaskRow({
         title={entries[0].task}
         subtitle={
           <>
-            <HStack gap="xs">
-              <TaskLine entry={entries[0]} detail={`${entries.length} sessions`} />
-              <Icon glyph={isUnfolded ? ChevronUp : ChevronDown} color="textMuted" size={14} />
-            </HStack>
+            <TaskLine
+              entry={entries[0]}
+              detail={`${entries.length} sessions`}
+              icon={isUnfolded ? ChevronUp : ChevronDown}
+            />
             <Marks entries={entries} />
           </>
         }
@@ -91,9 +92,19 @@ export function SessionRow({ entry }: { entry: ListedEntry }) {
   );
 }
 
-function TaskLine({ entry, detail }: { entry: ListedEntry; detail: string }) {
+/** The detail takes a line of its own where long names leave it no room. */
+function TaskLine({ entry, detail, icon }: { entry: ListedEntry; detail: string; icon?: Glyph }) {
   const person = entry.userId !== useUserId() && entry.personName;
-  return <ProjectLine color={entry.color}>{dotted(person, entry.projectName, detail)}</ProjectLine>;
+
+  return (
+    <HStack gap="xs" wrap>
+      <ProjectLine color={entry.color}>{`${dotted(person, entry.projectName)} ·`}</ProjectLine>
+      <Text variant="meta" color="textMuted">
+        {detail}
+      </Text>
+      {icon && <Icon glyph={icon} color="textMuted" size={14} />}
+    </HStack>
+  );
 }
 
 function NoteAndMarks({ entry }: { entry: ListedEntry }) {

@@ -16,7 +16,7 @@ import { useDueCardActions } from './use-due-card-actions';
 export function BriefCardActions({ card, onNext }: { card: DueCard; onNext: () => void }) {
   const today = useToday();
   const startFocus = useStartFocus();
-  const { finish, postpone } = useDueCardActions();
+  const { complete, postpone } = useDueCardActions();
   const [isPostponing, setIsPostponing] = useState(false);
 
   const laterDays = [
@@ -39,7 +39,7 @@ export function BriefCardActions({ card, onNext }: { card: DueCard; onNext: () =
           variant="neutral"
           small
           grow
-          onPress={() => goOnAfter(finish(card))}
+          onPress={() => goOnAfter(complete(card))}
         />
         <Button
           label="Postpone"

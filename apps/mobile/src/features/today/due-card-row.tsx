@@ -12,11 +12,11 @@ import { DueCardStatus } from './due-card-status';
 import { useDueCardActions } from './use-due-card-actions';
 
 export function DueCardRow({ card }: { card: DueCard }) {
-  const { finish } = useDueCardActions();
+  const { complete } = useDueCardActions();
 
   return (
     <HStack gap="xs" style={styles.row}>
-      <Checkbox label={`Finish ${card.title}`} checked={false} onChange={() => finish(card)} />
+      <Checkbox label={`Complete ${card.title}`} checked={false} onChange={() => complete(card)} />
       <Touchable onPress={() => router.push(`/card/${card.id}`)} style={styles.text}>
         <Text weight="medium" numberOfLines={2}>
           {card.title}

@@ -11,9 +11,9 @@ export function useDueCardActions() {
   const move = useAction(moveCard);
   const edit = useAction(editCard);
 
-  const finish = useAction(async (device, { id, columnId }: DueCard) => {
+  const complete = useAction(async (device, { id, columnId }: DueCard) => {
     await completeCard(device, id);
-    showUndoToast('Card finished', () => move(id, { columnId }));
+    showUndoToast('Card completed', () => move(id, { columnId }));
   });
 
   const postpone = useAction(async (device, { id, dueDate }: DueCard, day: Day) => {
@@ -21,5 +21,5 @@ export function useDueCardActions() {
     showUndoToast(`Now due ${format.day(day)}`, () => edit(id, { dueDate }));
   });
 
-  return { finish, postpone };
+  return { complete, postpone };
 }

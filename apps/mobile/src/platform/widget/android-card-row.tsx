@@ -28,7 +28,7 @@ export function AndroidCardRow({
       <FlexWidget
         clickAction="TICK"
         clickActionData={{ id: `${drawingId}:${card.id}`, cardId: card.id, isDone: !card.isDone }}
-        accessibilityLabel={`${card.isDone ? 'Reopen' : 'Finish'} ${card.title}`}
+        accessibilityLabel={`${card.isDone ? 'Reopen' : 'Complete'} ${card.title}`}
         style={{ width: 52, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' }}
       >
         <SvgWidget svg={tickBox(card.isDone, colors)} style={{ width: 22, height: 22 }} />

@@ -109,7 +109,7 @@ export function IosCalendar(props: IosCalendarProps, environment: WidgetEnvironm
             onPress={tick}
             modifiers={[
               buttonStyle('plain'),
-              accessibilityLabel(`${isDone ? 'Reopen' : 'Finish'} ${card.title}`),
+              accessibilityLabel(`${isDone ? 'Reopen' : 'Complete'} ${card.title}`),
             ]}
           >
             <Image
