@@ -39,7 +39,7 @@ export function TimerBar() {
   return (
     <View style={styles.margins}>
       <HStack style={styles.bar}>
-        <Touchable aria-label={`Open timer: ${title}`} onPress={openTimer} style={styles.summary}>
+        <Touchable accessibilityHint="Opens the timer" onPress={openTimer} style={styles.summary}>
           <TickingRing log={log} />
           <Text variant="callout" weight="medium" numberOfLines={1} style={styles.title}>
             {title}

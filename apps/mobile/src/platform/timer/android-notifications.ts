@@ -29,7 +29,7 @@ export const CHANNELS = [ONGOING_CHANNEL, ALARM_CHANNEL];
 
 /** The icon is the one that expo-notifications' config plugin draws. */
 const LOOK = { smallIcon: 'notification_icon', color: palettes.light.accent };
-const OPEN_APP = { id: 'default', launchActivity: 'default' };
+export const OPEN_APP = { id: 'default', launchActivity: 'default' };
 
 export function ongoingNotification(
   notice: TimerNotice,

@@ -12,6 +12,7 @@ import {
   CHANNELS,
   ONGOING_ID,
   ongoingNotification,
+  OPEN_APP,
 } from './android-notifications';
 import type { TimerDisplay, TimerDisplayHandlers } from './types';
 
@@ -43,7 +44,10 @@ export function createTimerDisplay(): TimerDisplay {
     listen(handlers) {
       notifee.registerForegroundService(() => new Promise((resolve) => (endServiceTask = resolve)));
       notifee.onBackgroundEvent((event) => handleEvent(event, handlers));
-      return notifee.onForegroundEvent((event) => void handleEvent(event, handlers));
+
+      // The library's native side may not be there until the entry file has run to its end.
+      const listening = Promise.resolve(handlers).then(listenInForeground);
+      return () => void listening.then((stop) => stop());
     },
 
     async show(notice) {
@@ -67,6 +71,14 @@ export function createTimerDisplay(): TimerDisplay {
       }
     },
   };
+}
+
+async function listenInForeground(handlers: TimerDisplayHandlers): Promise<() => void> {
+  const stop = notifee.onForegroundEvent((event) => void handleEvent(event, handlers));
+
+  const startedBy = await notifee.getInitialNotification();
+  if (startedBy?.pressAction.id === OPEN_APP.id) handlers.onOpen();
+  return stop;
 }
 
 /** Resolves to whether the app may notify. */

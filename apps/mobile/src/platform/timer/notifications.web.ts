@@ -8,7 +8,7 @@ import type {
 const PERMISSIONS = { granted: 'granted', denied: 'denied', default: 'undetermined' } as const;
 
 export function createNotifications(): Notifications {
-  const timeouts = new Map<string, ReturnType<typeof setTimeout>>();
+  const cancellers = new Map<string, () => void>();
   const listeners = new Set<(url: string) => void>();
   let isSupported = 'Notification' in window;
 
@@ -35,8 +35,8 @@ export function createNotifications(): Notifications {
   }
 
   function cancel(id: string) {
-    clearTimeout(timeouts.get(id));
-    timeouts.delete(id);
+    cancellers.get(id)?.();
+    cancellers.delete(id);
   }
 
   function schedule(notification: LocalNotification, time: NotificationTime) {
@@ -47,7 +47,7 @@ export function createNotifications(): Notifications {
     }
 
     cancel(notification.id);
-    timeouts.set(notification.id, setTimeout(fire, nextDateOf(time).getTime() - Date.now()));
+    cancellers.set(notification.id, callAt(nextDateOf(time), fire));
   }
 
   return {
@@ -63,12 +63,28 @@ export function createNotifications(): Notifications {
 
     show: (notification) => Promise.resolve(show(notification)),
     schedule: (notification, time) => Promise.resolve(schedule(notification, time)),
-    scheduledIds: () => Promise.resolve([...timeouts.keys()]),
+    scheduledIds: () => Promise.resolve([...cancellers.keys()]),
     cancel: (id) => Promise.resolve(cancel(id)),
     onOpen(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
+  };
+}
+
+/** A timeout stands still while the computer sleeps, so it is set anew when the tab is seen again. */
+function callAt(date: Date, callback: () => void): () => void {
+  let timeout: ReturnType<typeof setTimeout> | undefined;
+  function set() {
+    clearTimeout(timeout);
+    timeout = setTimeout(callback, date.getTime() - Date.now());
+  }
+
+  set();
+  document.addEventListener('visibilitychange', set);
+  return () => {
+    clearTimeout(timeout);
+    document.removeEventListener('visibilitychange', set);
   };
 }
 
