@@ -156,6 +156,16 @@ describe('who is timing now', () => {
     expect(await rowsOf(team.mara, 'timings')).toEqual([]);
   });
 
+  test('goes when their account is deleted with the timer still running', async () => {
+    const { mara, theo } = await aFocusOf('theo');
+    const body = { email: accountOf(theo).email, lostBoardIds: [] };
+
+    await theo.api.call({ path: '/api/account/delete', body });
+    await mara.sync.now();
+
+    expect(await rowsOf(mara, 'timings')).toEqual([]);
+  });
+
   test('goes from the server with a deleted board', async () => {
     const { mara, boardId } = await aFocusOf('theo');
 
