@@ -1,6 +1,9 @@
 import {
   draftFingerprint,
+  InputError,
+  invoiceFileName,
   MINUTE_MS,
+  PDF_TYPE,
   type InvoiceEmail,
   type IssueRequest,
   type SendInvoiceRequest,
@@ -8,6 +11,7 @@ import {
 
 import { editClient } from '../billing/clients.ts';
 import type { Device } from '../device.ts';
+import { requireRow } from '../store/rows.ts';
 import type { DraftView } from './draft-queries.ts';
 import type { InvoiceView } from './invoice-queries.ts';
 
@@ -34,6 +38,14 @@ export function emailInvoice(device: Device, seen: InvoiceView, email: InvoiceEm
   return command(device, `/api/invoices/${seen.id}/send`, request);
 }
 
+export async function remindClient(device: Device, seen: InvoiceView): Promise<void> {
+  const { recipient } = seen;
+  if (!recipient)
+    throw new InputError('Give the client a billing email first, under More, Clients.');
+
+  await emailInvoice(device, seen, { kind: 'reminder', recipient, ccEmails: [], message: '' });
+}
+
 export function voidInvoice(device: Device, invoiceId: string) {
   return command(device, `/api/invoices/${invoiceId}/void`, {});
 }
@@ -46,6 +58,13 @@ export async function draftPdf(device: Device, draftId: string): Promise<Uint8Ar
 
 export function invoicePdf(device: Device, invoiceId: string): Promise<Uint8Array> {
   return device.api.download({ method: 'GET', path: `/api/invoices/${invoiceId}/pdf` });
+}
+
+/** The issued PDF, as the share sheet takes it. */
+export async function invoiceFile(device: Device, invoiceId: string) {
+  const { number } = await requireRow(device.store.db, 'invoices', invoiceId);
+  const content = await invoicePdf(device, invoiceId);
+  return { name: invoiceFileName(number), mimeType: PDF_TYPE, content };
 }
 
 /** The server decides on all that this device has, and its result comes back through sync. */

@@ -1,4 +1,5 @@
 export * from './currency-totals.ts';
+export * from './forms.ts';
 export * from './invoice-csv.ts';
 export * from './issuing.ts';
 export * from './numbers.ts';

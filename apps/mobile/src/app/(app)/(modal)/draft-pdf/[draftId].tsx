@@ -1,0 +1,1 @@
+export { DraftPdfScreen as default } from '../../../../features/invoices/pdf-screens';
