@@ -3,7 +3,7 @@ import { boundsOf, dayOf, periodOf, priceDraft, type Draft } from '@focus/domain
 import { query, rowsWhere, type ResultOf } from '../store/query.ts';
 import { findRow } from '../store/rows.ts';
 import type { Db } from '../store/schema.ts';
-import { PRICED_TIME_TABLES, withTerms } from './line-lengths.ts';
+import { PRICED_TIME_TABLES } from './line-lengths.ts';
 import { unbilledSessions } from './unbilled-time.ts';
 
 export type DraftView = NonNullable<ResultOf<typeof draftById>>;
@@ -59,7 +59,13 @@ async function readFullDraft(db: Db, draft: Draft) {
   if (!client || !workspace) return null;
 
   const { start, end } = boundsOf(periodOf(draft), workspace.timeZone);
-  const work = await withTerms(unbilledSessions(db, { clientId: client.id }))
+  const work = await unbilledSessions(db, { clientId: client.id })
+    .innerJoin('project_terms', 'project_terms.id', 'sessions.projectId')
+    .leftJoin('person_rates', (join) =>
+      join
+        .onRef('person_rates.projectId', '=', 'sessions.projectId')
+        .onRef('person_rates.userId', '=', 'sessions.userId'),
+    )
     .innerJoin('projects', 'projects.id', 'sessions.projectId')
     .select(['sessions.id', 'sessions.userId', 'sessions.projectId'])
     .select(['cardId', 'task', 'start', 'durationSec'])

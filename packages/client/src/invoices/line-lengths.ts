@@ -1,10 +1,17 @@
-import type { Decimal } from '@focus/domain';
+import type { Client, Decimal } from '@focus/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 
 import type { Watch } from '../store/query.ts';
 import type { Db, DeviceTables } from '../store/schema.ts';
 
 type Sessions = SelectQueryBuilder<DeviceTables, 'sessions', object>;
+
+interface Group {
+  projectId: string;
+  /** Null for time with no client. */
+  currency: string | null;
+  rate: Decimal;
+}
 
 export const PRICED_TIME_TABLES = {
   sessions: true,
@@ -13,46 +20,47 @@ export const PRICED_TIME_TABLES = {
   person_rates: true,
 } as const satisfies Watch;
 
-/** Only owners have a project's terms, so on anyone else's device this leaves no sessions. */
-export function withTerms(sessions: Sessions) {
-  return sessions
-    .innerJoin('project_terms', 'project_terms.id', 'sessions.projectId')
-    .leftJoin('person_rates', (join) =>
-      join
-        .onRef('person_rates.projectId', '=', 'sessions.projectId')
-        .onRef('person_rates.userId', '=', 'sessions.userId'),
-    );
-}
+const STEP_SEC: Record<Client['incrementMin'], number> = { 0: 1, 6: 360, 15: 900, 30: 1800 };
+const STEPS = Object.entries(STEP_SEC);
 
-// Billed time keeps the terms of its invoice.
-const currency = sql<string | null>`coalesce(invoices.currency, clients.currency)`;
-const stepSec = sql`max(coalesce(invoices.incrementMin, clients.incrementMin, 0) * 60, 1)`;
-const rate = sql<Decimal>`coalesce(
-  invoices.billedRates ->> (sessions.projectId || ':' || sessions.userId),
-  person_rates.hourlyRate, project_terms.hourlyRate, clients.defaultRate, '0')`;
+// Summing for every increment, and picking one afterwards, spares a join for each session.
+const sumsByIncrement = STEPS.map(([incrementMin, stepSec]) =>
+  sql.raw(`sum((durationSec + ${stepSec - 1}) / ${stepSec}) * ${stepSec}`).as(`by${incrementMin}`),
+);
+const pickSum = sql.raw(STEPS.map(([min]) => `when ${min} then by${min}`).join(' '));
 
 /**
  * The length of every invoice line that the sessions would make, for each project and rate.
- * Totals over thousands of sessions are too slow to add up in JavaScript, so this groups them
- * as `timeLinesOf` does, and a test holds the two together. Time with no client has no currency.
+ * Thousands of sessions are too slow to add up in JavaScript, so this groups them as
+ * `timeLinesOf` does, and a test holds the two together. Billed time keeps its invoice's terms.
+ * Only owners have a project's terms, so anyone else gets nothing.
  */
 export async function readLineLengths(db: Db, sessions: Sessions) {
-  const lines = withTerms(sessions)
-    .leftJoin('clients', 'clients.id', 'project_terms.clientId')
-    .leftJoin('invoices', 'invoices.id', 'sessions.invoiceId')
-    .select([
-      'sessions.projectId',
-      currency.as('currency'),
-      rate.as('rate'),
-      sql`sum((durationSec + ${stepSec} - 1) / ${stepSec}) * ${stepSec}`.as('billedSec'),
-    ])
-    .groupBy(sql`sessions.projectId, coalesce(cardId, task), cast(rate as real), invoiceId`);
+  const work = sessions
+    .select(['projectId', sql`coalesce(cardId, task)`.as('taskId'), 'userId', 'invoiceId'])
+    .select(sumsByIncrement)
+    .groupBy(['projectId', 'taskId', 'userId', 'invoiceId']);
 
-  const groups = await db
-    .selectFrom(lines.as('lines'))
-    .select(['projectId', 'currency', 'rate', sql<string>`group_concat(billedSec)`.as('list')])
-    .groupBy(['projectId', 'currency', 'rate'])
-    .execute();
+  const { rows } = await sql<Group & { list: string }>`
+    with lines as (
+      select
+        work.projectId,
+        coalesce(invoices.currency, clients.currency) as currency,
+        coalesce(
+          invoices.billedRates ->> (work.projectId || ':' || work.userId),
+          person_rates.hourlyRate, project_terms.hourlyRate, clients.defaultRate, '0'
+        ) as rate,
+        sum(case coalesce(invoices.incrementMin, clients.incrementMin, 0) ${pickSum} end) as billedSec
+      from ${work} as work
+      cross join project_terms on project_terms.id = work.projectId
+      left join clients on clients.id = project_terms.clientId
+      left join invoices on invoices.id = work.invoiceId
+      left join person_rates using (projectId, userId)
+      group by work.projectId, taskId, invoiceId, cast(rate as real)
+    )
+    select projectId, currency, rate, group_concat(billedSec) as list from lines
+    group by projectId, currency, rate
+  `.execute(db);
 
-  return groups.map(({ list, ...group }) => ({ ...group, lineSecs: list.split(',').map(Number) }));
+  return rows.map(({ list, ...group }) => ({ ...group, lineSecs: list.split(',').map(Number) }));
 }

@@ -1,5 +1,6 @@
 import { normalizeEmail, TypedEmail } from '../accounts/sign-in.ts';
-import { Percent, Rate } from '../billing/money.ts';
+import { typedPercent } from '../billing/forms.ts';
+import { Rate } from '../billing/money.ts';
 import { typedDecimal, type DecimalMark } from '../billing/typed-decimal.ts';
 import { Email, type } from '../fields.ts';
 import {
@@ -26,7 +27,8 @@ export function manualLineForm(decimalMark: DecimalMark, kind: ManualLine['kind'
   return type({
     description: LineDescription,
     quantity: typedDecimal(decimalMark, kind === 'item' ? LineQuantity : type('string')),
-    value: typedDecimal(decimalMark, kind === 'percentDiscount' ? Percent : Price),
+    value:
+      kind === 'percentDiscount' ? typedPercent(decimalMark) : typedDecimal(decimalMark, Price),
   });
 }
 
@@ -53,7 +55,7 @@ export function valuesOfManualLine(line: ManualLine): ManualLineValues {
 }
 
 export const invoiceTaxForm = (decimalMark: DecimalMark) =>
-  Draft.pick('taxKind', 'taxReason').merge({ taxPct: typedDecimal(decimalMark, Percent) });
+  Draft.pick('taxKind', 'taxReason').merge({ taxPct: typedPercent(decimalMark) });
 
 export const paymentForm = (decimalMark: DecimalMark, currency: string) =>
   Payment.pick('paidOn', 'note').merge({

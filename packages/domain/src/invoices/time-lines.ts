@@ -1,7 +1,7 @@
 import Big from 'big.js';
 
-import { roundMoney, type Decimal } from '../billing/money.ts';
-import { billableHours, lineAmount } from '../billing/pricing.ts';
+import type { Decimal } from '../billing/money.ts';
+import { billableHours } from '../billing/pricing.ts';
 import { hourlyRateOf } from '../billing/rates.ts';
 import type { Client } from '../billing/records.ts';
 import type { Session } from '../time/records.ts';
@@ -38,8 +38,9 @@ export function billedSecOf(durationSec: number, incrementMin: number): number {
 }
 
 export function rateOfWork({ personRate, projectRate }: Work, client: ClientTerms): Decimal {
-  // Spelled in one way, so that 90 and 90.00 make one line.
-  return Big(hourlyRateOf({ personRate, projectRate, clientRate: client.defaultRate })).toFixed();
+  const rate = hourlyRateOf({ personRate, projectRate, clientRate: client.defaultRate });
+  // Without its trailing zeros, so that 90 and 90.00 make one line.
+  return rate.includes('.') ? rate.replace(/\.?0+$/, '') : rate;
 }
 
 /** One line for each task and rate, in the order that the work began, under its latest title. */
@@ -69,14 +70,4 @@ export function timeLinesOf(workInTimeOrder: Work[], client: ClientTerms): TimeL
 
 export function sumHours(hours: Decimal[]): Decimal {
   return hours.reduce((sum, quantity) => sum.plus(quantity), Big(0)).toFixed(2);
-}
-
-/** What lines of these lengths come to at one rate. */
-export function sumTimeLines(lineSecs: number[], rate: Decimal, currency: string) {
-  const quantities = lineSecs.map(billableHours);
-  const amount = quantities.reduce(
-    (sum, quantity) => sum.plus(lineAmount({ quantity, rate }, currency)),
-    Big(0),
-  );
-  return { hours: sumHours(quantities), amount: roundMoney(amount, currency) };
 }

@@ -81,6 +81,8 @@ export const invoices = [
   )`,
   `create index deliveries_by_invoice on deliveries (invoiceId, sequence)`,
 
-  `create index unbilled_sessions on sessions (projectId, start)
+  // Ready to bill sums this in order, and never touches the table.
+  `create index unbilled_sessions
+    on sessions (projectId, coalesce(cardId, task), userId, invoiceId, durationSec, start)
     where isBillable and invoiceId is null and not isBilledElsewhere`,
 ];
