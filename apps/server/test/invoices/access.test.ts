@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import { draftFingerprint, newClient, priceDraft } from '@focus/domain';
+import { expect, test } from 'vitest';
+
+import { anEmail } from '../addresses.ts';
+import { anApiBoard, anApiPerson, creating, deleting, updating } from '../api-person.ts';
+import { serverForFile } from '../server-for-file.ts';
+import { TEST_START } from '../test-clock.ts';
+
+const server = await serverForFile();
+
+async function aDraftOf(person) {
+  const { workspaceId } = person;
+  const client = newClient({ id: randomUUID(), workspaceId, name: 'Paper Otter', currency: 'EUR' });
+  const draft = {
+    id: randomUUID(),
+    workspaceId,
+    clientId: client.id,
+    periodFrom: '2027-03-01',
+    periodTo: '2027-03-11',
+    dueDate: null,
+    reference: '',
+    notes: '',
+    taxKind: 'standard',
+    taxPct: '0',
+    taxReason: '',
+    hasTimeList: false,
+    manualLines: [
+      { id: randomUUID(), kind: 'item', description: 'Fee', quantity: '1', rate: '10' },
+    ],
+    rewordedTasks: {},
+    leftOutTasks: [],
+    createdAt: TEST_START,
+  };
+
+  await person.push([creating('clients', client), creating('drafts', draft)]);
+  return {
+    draft,
+    request: { seen: draftFingerprint(draft, priceDraft(draft, client, [])), email: null },
+  };
+}
+
+const owner = await anApiPerson(server);
+const admin = await anApiPerson(server);
+const { board } = await anApiBoard(owner);
+await server.addMember({ boardId: board.id, userId: admin.userId, role: 'admin' });
+
+const issued = await aDraftOf(owner);
+await owner.call(`/api/drafts/${issued.draft.id}/issue`, issued.request);
+const [invoice] = await owner.rows('invoices');
+const { draft, request } = await aDraftOf(owner);
+
+const email = { kind: 'invoice', recipient: anEmail(), ccEmails: [], message: '' };
+const aPayment = (fields = {}) => ({
+  id: randomUUID(),
+  workspaceId: owner.workspaceId,
+  invoiceId: invoice.id,
+  amount: '5',
+  paidOn: '2027-03-11',
+  note: '',
+  ...fields,
+});
+
+async function statusOfDownload(path: string, person?) {
+  const headers = person ? { authorization: `Bearer ${person.accessToken}` } : {};
+  return (await fetch(server.url + path, { headers })).status;
+}
+
+test.each([
+  ['an invoice', `/api/invoices/${invoice.id}/pdf`],
+  ['a draft', `/api/drafts/${draft.id}/pdf`],
+])('the PDF of %s downloads only with an owner’s token', async (_what, path) => {
+  const statuses = await Promise.all(
+    [undefined, admin, owner].map((person) => statusOfDownload(path, person)),
+  );
+
+  expect(statuses).toEqual([401, 404, 200]);
+});
+
+test.each([
+  ['issue', `/api/drafts/${draft.id}/issue`, request],
+  ['send', `/api/invoices/${invoice.id}/send`, { sequence: 1, email }],
+  ['void', `/api/invoices/${invoice.id}/void`, {}],
+])('a board’s admin who is no owner cannot %s', async (_command, path, body) => {
+  expect((await admin.call(path, body)).body.message).toBe(
+    'That no longer exists, or is not yours to see.',
+  );
+});
+
+test.each([
+  ['add a draft', creating('drafts', { ...draft, id: randomUUID() })],
+  ['edit a draft', updating('drafts', draft, { reference: 'Mine' })],
+  ['delete a draft', deleting('drafts', draft)],
+  ['record a payment', creating('payments', aPayment())],
+])('a board’s admin who is no owner cannot %s', async (_what, write) => {
+  expect((await admin.push([write])).status).toBe('refused');
+});
+
+test.each([
+  [
+    'write',
+    creating('invoices', { ...invoice, id: randomUUID(), number: 'INV-0002', sequence: 2 }),
+  ],
+  ['edit', updating('invoices', invoice, { total: '1' })],
+  ['delete', deleting('invoices', invoice)],
+])('not even an owner’s device can %s an invoice', async (_what, write) => {
+  expect((await owner.push([write])).reason).toBe('That cannot be changed from the app.');
+});
+
+test('a draft cannot be for another business’s client', async () => {
+  const own = await aDraftOf(admin);
+
+  const { reason } = await admin.push([
+    updating('drafts', own.draft, { clientId: draft.clientId }),
+  ]);
+
+  expect(reason).toMatch(/Choose one of this business.s clients/);
+});
+
+test('a payment cannot be for another business’s invoice', async () => {
+  const { reason } = await admin.push([
+    creating('payments', aPayment({ workspaceId: admin.workspaceId })),
+  ]);
+
+  expect(reason).toMatch(/Choose one of this business.s invoices/);
+});
+
+test('a payment cannot be finer than the invoice’s currency', async () => {
+  const { reason } = await owner.push([creating('payments', aPayment({ amount: '5.001' }))]);
+
+  expect(reason).toBe('That has too many decimals for EUR');
+});
+
+test('a draft’s period cannot be longer than 366 days', async () => {
+  const period = { periodFrom: '2026-03-10', periodTo: '2027-03-11' };
+
+  expect((await owner.push([updating('drafts', draft, period)])).reason).toBe(
+    'Choose at most 366 days',
+  );
+});
+
+test('an email to a malformed address is refused', async () => {
+  const body = { sequence: 1, email: { ...email, recipient: 'billing@' } };
+
+  expect((await owner.call(`/api/invoices/${invoice.id}/send`, body)).status).toBe(400);
+});
