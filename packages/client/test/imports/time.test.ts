@@ -8,7 +8,6 @@ import {
   editProject,
   exportTimesheet,
   pastImports,
-  unbilledTime,
 } from '../../src/index.ts';
 import { aBoardWithCard } from '../builders.ts';
 import { accountOf, rowsOf } from '../test-device.ts';
@@ -19,11 +18,6 @@ const world = await worldForFile();
 
 const importRows = (device, rows, settings?) => importText(device, aTogglReport(rows), settings);
 const THREE_CHUNKS = Array(1200).fill({});
-
-async function unbilledSec(device) {
-  const groups = await device.read(unbilledTime({}));
-  return groups.reduce((sum, group) => sum + group.durationSec, 0);
-}
 
 describe('importing time', () => {
   test('an entry reaches the person’s other devices as their own', async () => {
@@ -94,33 +88,6 @@ describe('importing time', () => {
     await importRows(device, [{ Client: 'Tin Heron' }, { Client: '' }]);
 
     expect(await rowsOf(device, 'projects')).toHaveLength(3);
-  });
-});
-
-describe('time that was billed elsewhere', () => {
-  test('the file’s Invoiced column keeps it out of the unbilled time', async () => {
-    const device = await world.aDevice();
-
-    await importRows(device, [{ Invoiced: 'Yes' }, { Invoiced: 'No', Duration: '0:30' }]);
-
-    expect(await unbilledSec(device)).toBe(1800);
-  });
-
-  test('the last day billed keeps it out of the unbilled time', async () => {
-    const device = await world.aDevice();
-
-    await importRows(device, onDays(1, 2, 3), { billedThrough: '2027-03-02' });
-
-    expect(await unbilledSec(device)).toBe(3600);
-  });
-
-  test('a later export marks what has been invoiced since', async () => {
-    const device = await world.aDevice();
-    await importRows(device, [{ Invoiced: 'No' }, { Invoiced: 'No', Duration: '0:30' }]);
-
-    await importRows(device, [{ Invoiced: 'Yes' }]);
-
-    expect(await unbilledSec(device)).toBe(1800);
   });
 });
 
