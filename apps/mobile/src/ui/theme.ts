@@ -1,5 +1,6 @@
+import { useSyncExternalStore } from 'react';
 import {
-  useColorScheme,
+  Appearance,
   useWindowDimensions,
   type ImageStyle,
   type TextStyle,
@@ -8,9 +9,15 @@ import {
 
 import { palettes, projectColorIn, WIDE_WINDOW, type Colors, type Scheme } from './tokens';
 
-export function useScheme(): Scheme {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+const currentScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
+
+function watchScheme(onChange: () => void) {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
 }
+
+/** The web's `useColorScheme` subscribes anew on every render, and so can miss a change. */
+export const useScheme = () => useSyncExternalStore(watchScheme, currentScheme);
 
 export const useColors = (): Colors => palettes[useScheme()];
 
