@@ -10,7 +10,7 @@ import { Text } from '../../ui/text';
 import { EMAIL_INPUT, TextField } from '../../ui/text-field';
 import { CodeField } from './code-field';
 import { OtherPersonSheet } from './other-person-sheet';
-import { SignInAlternatives } from './sign-in-alternatives';
+import { PasskeyOption } from './passkey-option';
 import { SignInWelcome } from './sign-in-welcome';
 import { useSignIn } from './use-sign-in';
 
@@ -39,7 +39,7 @@ export function SignInScreen() {
           ) : (
             <Button label="Email me a code" busy={busyStep === 'email'} onPress={form.sendCode} />
           )}
-          <SignInAlternatives isBusy={busyStep === 'passkey'} onPasskey={form.submitPasskey} />
+          <PasskeyOption isBusy={busyStep === 'passkey'} onPasskey={form.submitPasskey} />
         </>
       }
     >

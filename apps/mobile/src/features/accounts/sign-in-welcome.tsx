@@ -8,22 +8,28 @@ import { goBack } from '../../ui/go-back';
 import { HStack, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
+import { useOpenPrivacyPage } from '../triggers/use-open-privacy-page';
 import { useUnsentChanges } from './use-unsent-changes';
 
 export function SignInWelcome() {
   const isReadOnly = useDeviceState((state) => state.account?.isExpired);
   const unsentChanges = useUnsentChanges();
+  const openPrivacyPage = useOpenPrivacyPage();
   const { top } = useSafeAreaInsets();
 
   const readOnlyNote = unsentChanges
     ? `This device was signed out. Sign in to send your ${unsentChanges}.`
-    : 'This device was signed out. Until you sign in, you can read your work but not change it.';
+    : 'This device was signed out. Your work is read-only until you sign in.';
 
   return (
     <VStack gap="sm" style={{ marginTop: top + space.xl, marginBottom: space.sm }}>
       <HStack spread style={styles.top}>
         <Image aria-hidden source={icon} style={styles.icon} />
-        {isReadOnly && <Button label="Not now" variant="plain" small onPress={goBack} />}
+        {isReadOnly ? (
+          <Button label="Not now" variant="plain" small onPress={goBack} />
+        ) : (
+          <Button label="Privacy" variant="plain" small onPress={openPrivacyPage} />
+        )}
       </HStack>
       <Text role="heading" variant="largeTitle">
         {isReadOnly ? 'Sign in again' : 'Focus on the work.\nBill every hour.'}
