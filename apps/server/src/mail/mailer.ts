@@ -1,5 +1,4 @@
 import { SECOND_MS } from '@focus/domain';
-import { createTransport } from 'nodemailer';
 
 import type { Config } from '../config.ts';
 
@@ -21,15 +20,17 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
-  const transport = createTransport({
-    url: config.SMTP_URL,
-    connectionTimeout: 8 * SECOND_MS,
-    greetingTimeout: 8 * SECOND_MS,
-    socketTimeout: 60 * SECOND_MS,
-  });
-
   return {
     async send({ senderName = 'Focus Timer Invoicing', ...mail }) {
+      // Loaded on first use, to keep an idle server small. Each mail has its own connection.
+      const { createTransport } = await import('nodemailer');
+      const transport = createTransport({
+        url: config.SMTP_URL,
+        connectionTimeout: 8 * SECOND_MS,
+        greetingTimeout: 8 * SECOND_MS,
+        socketTimeout: 60 * SECOND_MS,
+      });
+
       const from = { name: senderName, address: config.MAIL_FROM };
       const { rejected } = await transport.sendMail({ ...mail, from });
       return { rejected };
