@@ -73,8 +73,8 @@ export function DraftFooter({ view, issue }: { view: DraftView; issue: IssueDraf
       )}
       {isSending && (
         <EmailSheet
-          title={`Send invoice for ${format.money(priced.total, priced.currency)}`}
-          note="Sending or sharing gives it its number and marks its time as billed. After that it can be voided, but not edited."
+          title="Send invoice"
+          note={`This issues it for ${format.money(priced.total, priced.currency)} and marks its time as billed. It can then be voided, but not edited.`}
           recipient={client.billingEmail}
           isBusy={issue.isBusy}
           onSend={(email) => issue.run(view, email)}

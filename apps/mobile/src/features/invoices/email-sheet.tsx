@@ -84,7 +84,7 @@ export function EmailSheet({
         control={control}
         name="message"
         label="Message"
-        placeholder="Optional. The total and the due date follow it."
+        placeholder="Optional"
         multiline
       />
     </FormSheet>

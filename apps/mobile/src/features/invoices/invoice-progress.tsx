@@ -17,12 +17,13 @@ import { useProgressSteps, type Step } from './use-progress-steps';
 export function InvoiceProgress({ invoice }: { invoice: InvoiceView }) {
   const styles = useStyles();
   const steps = useProgressSteps(invoice);
-  const [isSending, setIsSending] = useState(false);
+  // The invoice as it was when the sheet opened, so that trying again never sends a second email.
+  const [sending, setSending] = useState<InvoiceView>();
   const earlier = invoice.deliveries.filter(({ kind }) => kind === 'invoice').at(-1);
 
-  const send = useBusyAction(async (device, email: InvoiceEmail) => {
-    await emailInvoice(device, invoice, email);
-    setIsSending(false);
+  const send = useBusyAction(async (device, seen: InvoiceView, email: InvoiceEmail) => {
+    await emailInvoice(device, seen, email);
+    setSending(undefined);
   });
 
   return (
@@ -35,7 +36,7 @@ export function InvoiceProgress({ invoice }: { invoice: InvoiceView }) {
               label={earlier ? 'Resend' : 'Email it'}
               variant="plain"
               small
-              onPress={() => setIsSending(true)}
+              onPress={() => setSending(invoice)}
             />
           </View>
         )
@@ -47,15 +48,15 @@ export function InvoiceProgress({ invoice }: { invoice: InvoiceView }) {
         ))}
       </Panel>
 
-      {isSending && (
+      {sending && (
         <EmailSheet
           title={`Email ${invoice.number}`}
           note="The PDF is the one that was issued."
           recipient={invoice.recipient}
           earlier={earlier}
           isBusy={send.isBusy}
-          onSend={send.run}
-          onClose={() => setIsSending(false)}
+          onSend={(email) => send.run(sending, email)}
+          onClose={() => setSending(undefined)}
         />
       )}
     </Section>
