@@ -10,8 +10,13 @@ import { fillIn, press } from '../user';
 import { server } from '../world';
 import { aPhone, STEPS } from './a-phone';
 
-const findSwitch = (name: string, checked: boolean) =>
-  screen.findByRole('switch', { name, checked });
+/** Testing Library finds only iOS's switch by its role. Android's calls its value `on`. */
+const findSwitch = (label: string, isOn: boolean) =>
+  waitFor(() => {
+    const toggle = screen.getByLabelText(label);
+    expect(toggle.props.on ?? toggle.props.value).toBe(isOn);
+    return toggle;
+  });
 
 async function chooseCard(title: RegExp) {
   await press('Card: Choose');

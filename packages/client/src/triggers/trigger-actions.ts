@@ -6,12 +6,15 @@ import type { Db } from '../store/schema.ts';
 
 export type TriggerContent = Pick<Trigger, 'condition' | 'cardId'>;
 
+/** Undoing a deletion passes `lastFiredAt`, so that the trigger does not prompt twice that day. */
+type NewTrigger = TriggerContent & Partial<Pick<Trigger, 'isEnabled' | 'lastFiredAt'>>;
+
 /** Empty when signed out, where `Device.change` takes no edits. */
 export const deviceIdOf = (device: Device) => device.state.getState().account?.deviceId ?? '';
 
 export async function createTrigger(
   device: Device,
-  { condition, cardId, isEnabled = true }: TriggerContent & { isEnabled?: boolean },
+  { condition, cardId, isEnabled = true, lastFiredAt = null }: NewTrigger,
 ): Promise<string> {
   const id = device.newId();
 
@@ -26,7 +29,7 @@ export async function createTrigger(
         cardId,
         isEnabled,
         deviceId: deviceIdOf(device),
-        lastFiredAt: null,
+        lastFiredAt,
         createdAt: device.now(),
       }),
     ];

@@ -205,6 +205,17 @@ describe('deleting a trigger', () => {
     expect(await rowsOf(phone, 'trigger_events')).toEqual([]);
   });
 
+  test('and undoing that does not prompt again that day', async () => {
+    const { phone, health, triggerId } = await aWalker();
+    await check(phone, health);
+    const [trigger] = await rowsOf(phone, 'triggers');
+    await deleteTrigger(phone, triggerId);
+
+    await createTrigger(phone, trigger);
+
+    expect(await check(phone, health)).toEqual([]);
+  });
+
   test('while an offline phone fires it leaves no event and no refusal', async () => {
     const { phone, health, triggerId } = await aWalker();
     const web = await anotherDeviceOf(phone);
