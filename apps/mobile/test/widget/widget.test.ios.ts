@@ -1,10 +1,13 @@
 import { runInNewContext } from 'node:vm';
 
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
+import { aBoardWithCard } from '@focus/client/test/builders';
 import { DAY_MS } from '@focus/domain';
 import { waitFor } from '@testing-library/react-native';
 import { addUserInteractionListener, createWidget } from 'expo-widgets';
 
+import { show } from '../test-app';
+import { press } from '../user';
 import { server } from '../world';
 import {
   anAppWithWidget,
@@ -99,6 +102,16 @@ const homeScreen = {
 };
 
 describeWidget(homeScreen);
+
+test('the projects are picked in the app', async () => {
+  const { app } = await anAppWithWidget(homeScreen);
+  await aBoardWithCard(app.device, { name: 'Brand' });
+  await show(app, '/more/widget');
+
+  await press('Brand', 'checkbox');
+
+  await waitFor(() => expect(homeScreen.texts()).toContain('Nothing is due today.'));
+});
 
 test('a box shows its tick at once with the app closed', async () => {
   const { app } = await anAppWithWidget(homeScreen);
