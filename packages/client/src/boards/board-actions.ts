@@ -1,14 +1,13 @@
 import {
   DEFAULT_COLUMN_NAMES,
   DEFAULT_SHELF_DAYS,
-  InputError,
   memberId,
   positionAfter,
   type Board,
 } from '@focus/domain';
 
 import { newProjectEdits } from '../billing/new-project.ts';
-import { ownedWorkspaces } from '../billing/workspaces.ts';
+import { firstWorkspaceId } from '../billing/workspaces.ts';
 import type { Device } from '../device.ts';
 import { create, remove, update, type Edit } from '../store/edits.ts';
 import { requireRow } from '../store/rows.ts';
@@ -28,10 +27,7 @@ export async function createBoard(device: Device, board: NewBoard): Promise<stri
   const now = device.now();
 
   await device.change('Create board', async ({ db, userId }) => {
-    const [firstWorkspace] = await ownedWorkspaces().read({ db, userId });
-    const workspaceId = board.workspaceId ?? firstWorkspace?.id;
-    if (!workspaceId) throw new InputError('Your account is still loading. Try again in a moment.');
-
+    const workspaceId = board.workspaceId ?? (await firstWorkspaceId({ db, userId }));
     const { displayName, email } = await requireRow(db, 'users', userId);
     return [
       ...(board.projectId ? [] : await newProjectEdits(db, { id: projectId, workspaceId, name })),

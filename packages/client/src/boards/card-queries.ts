@@ -43,33 +43,6 @@ export function columnCards(view: ColumnView, limit: number) {
   });
 }
 
-/** What a card shows on the board. */
-export const cardFace = (cardId: string) =>
-  query({
-    key: ['cardFace', cardId],
-    watch: {
-      cards: rowsWhere((card) => card.id === cardId),
-      subtasks: rowsWhere((subtask) => subtask.cardId === cardId),
-      card_totals: rowsWhere((total) => total.id === cardId),
-    },
-    async read({ db }) {
-      // As plain SQL, since a board runs this for every card on screen.
-      const { rows } = await sql<CardFace>`
-        select id, boardId, title, priority, dueDate, tags, assigneeIds,
-          (select count(*) from subtasks where cardId = cards.id) as subtaskCount,
-          (select count(doneAt) from subtasks where cardId = cards.id) as tickedCount,
-          coalesce((select totalSec from card_totals where id = cards.id), 0) as totalSec
-        from cards where id = ${cardId}
-      `.execute(db);
-      return rows[0] ?? null;
-    },
-  });
-
-export type CardFace = Pick<
-  Card,
-  'id' | 'boardId' | 'title' | 'priority' | 'dueDate' | 'tags' | 'assigneeIds'
-> & { subtaskCount: number; tickedCount: number; totalSec: number };
-
 /** The tags in use on a board, the commonest first. */
 export const boardTags = (boardId: string) =>
   query({

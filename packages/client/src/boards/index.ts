@@ -2,6 +2,7 @@ export * from './board-actions.ts';
 export * from './board-queries.ts';
 export * from './card-actions.ts';
 export * from './card-counts.ts';
+export * from './card-face.ts';
 export { filteredFields, NO_CARD_FILTER, type CardFilter } from './card-filter.ts';
 export type { CardDestination } from './card-placement.ts';
 export * from './card-queries.ts';

@@ -46,7 +46,11 @@ function OpenBoardScreen({ board, columns, isAdmin }: OpenBoard) {
       scroll={false}
       headerActions={
         <>
-          <Touchable aria-label="See members" onPress={() => open('members')} style={styles.people}>
+          <Touchable
+            accessibilityHint="Opens Members"
+            onPress={() => open('members')}
+            style={styles.people}
+          >
             <Avatars people={members ?? []} />
           </Touchable>
           <IconButton label="Board menu" icon={Ellipsis} onPress={() => setSheet('menu')} />
