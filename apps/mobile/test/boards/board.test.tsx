@@ -3,6 +3,7 @@ import { columnNames, titlesIn } from '@focus/client/test/boards/builders';
 import { fillBoard } from '@focus/client/test/boards/fill-board';
 import { HOUR_MS } from '@focus/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { show } from '../test-app';
 import { fillIn, press } from '../user';
@@ -12,6 +13,7 @@ import {
   drag,
   holdAt,
   inColumn,
+  mockHaptic,
   nextFrame,
   onCard,
   onHeader,
@@ -30,6 +32,14 @@ describe('dragging', () => {
     await Promise.all([screen.findByText('Icons'), screen.findByText('Menu')]);
     return opened;
   }
+
+  test("a card lifts with the platform's haptic", async () => {
+    await aBoardToDragOn();
+
+    await holdAt(onCard('To Do', 0));
+
+    expect(mockHaptic.mock.calls).toEqual([[Platform.OS === 'ios' ? 'medium' : 'long-press']]);
+  });
 
   test('a card moves within its column', async () => {
     const { device, board } = await aBoardToDragOn();

@@ -6,6 +6,14 @@ import { createGestureController } from 'react-native-gesture-handler/jest-utils
 import { aSignedInApp, show } from '../test-app';
 import { server, world } from '../world';
 
+export const mockHaptic = jest.fn(async () => {});
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: (style) => mockHaptic(style),
+  performAndroidHapticsAsync: (type) => mockHaptic(type),
+}));
+beforeEach(() => mockHaptic.mockClear());
+
 export const inColumn = async (name: string) =>
   within(await screen.findByLabelText(`${name} column`));
 

@@ -35,10 +35,13 @@ export function columnCards(view: ColumnView, limit: number) {
     async read({ db }) {
       const cards = await cardsShownIn(db, view);
       const first = await inColumnOrder(cards, column).select('id').limit(limit).execute();
+      const ids = first.map((card) => card.id);
+      if (ids.length < limit) return { ids, count: ids.length };
+
       const { count } = await cards
         .select((row) => row.fn.countAll<number>().as('count'))
         .executeTakeFirstOrThrow();
-      return { ids: first.map((card) => card.id), count };
+      return { ids, count };
     },
   });
 }

@@ -2,7 +2,9 @@ import { describe, expect, test } from 'vitest';
 
 import {
   addColumn,
+  boardColumns,
   boardProgress,
+  columnCards,
   completeCard,
   deleteColumn,
   editColumn,
@@ -116,4 +118,13 @@ test('a new last column reopens no done cards', async () => {
   await addColumn(device, board.boardId, 'Ideas');
 
   expect(await device.read(boardProgress(board.boardId))).toEqual({ cardCount: 2, doneCount: 1 });
+});
+
+test('a column reads only its first cards, and counts them all', async () => {
+  const { device, board } = await aBoardOf({ toDo: ['Logo', 'Fonts', 'Icons'] });
+  const columns = await device.read(boardColumns(board.boardId));
+
+  const page = await device.read(columnCards({ column: columns[0], columns }, 2));
+
+  expect(page).toEqual({ ids: [board.ids.Logo, board.ids.Fonts], count: 3 });
 });

@@ -1,5 +1,5 @@
-import { boardById, boardColumns, myRoleOn } from '@focus/client';
-import type { Board, Column } from '@focus/domain';
+import { boardById, boardColumns, boardMembers, myRoleOn } from '@focus/client';
+import type { Board, Column, Member } from '@focus/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import SquareKanban from 'lucide-react-native/icons/square-kanban';
 import type { ComponentType } from 'react';
@@ -11,6 +11,7 @@ import { Screen } from '../../ui/screen';
 export interface OpenBoard {
   board: Board;
   columns: Column[];
+  members: Member[];
   isAdmin: boolean;
 }
 
@@ -19,11 +20,20 @@ export function WithBoard({ screen: BoardPage }: { screen: ComponentType<OpenBoa
   const { boardId } = useLocalSearchParams<{ boardId: string }>();
   const board = useQuery(boardById(boardId));
   const columns = useQuery(boardColumns(boardId));
+  const members = useQuery(boardMembers(boardId));
   const role = useQuery(myRoleOn(boardId));
 
   if (board === null || role === null) return <Gone thing="board" />;
-  if (!board || !columns || !role) return <Screen title="" />;
-  return <BoardPage key={boardId} board={board} columns={columns} isAdmin={role === 'admin'} />;
+  if (!board || !columns || !members || !role) return <Screen title="" />;
+  return (
+    <BoardPage
+      key={boardId}
+      board={board}
+      columns={columns}
+      members={members}
+      isAdmin={role === 'admin'}
+    />
+  );
 }
 
 export function Gone({ thing }: { thing: 'board' | 'card' }) {

@@ -1,4 +1,4 @@
-import { boardMembers, filteredFields, NO_CARD_FILTER } from '@focus/client';
+import { filteredFields, NO_CARD_FILTER } from '@focus/client';
 import { router, Stack } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -8,7 +8,6 @@ import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useQuery } from '../../../data/use-query';
 import { Avatars } from '../../../ui/avatar';
 import { Button, IconButton } from '../../../ui/button';
 import { HStack } from '../../../ui/layout';
@@ -29,8 +28,7 @@ const NO_HEADER_TITLE = { headerTitle: '' };
 
 export const BoardScreen = () => <WithBoard screen={OpenBoardScreen} />;
 
-function OpenBoardScreen({ board, columns, isAdmin }: OpenBoard) {
-  const members = useQuery(boardMembers(board.id));
+function OpenBoardScreen({ board, columns, members, isAdmin }: OpenBoard) {
   const [filter, setFilter] = useState(NO_CARD_FILTER);
   const [sheet, setSheet] = useState<'menu' | 'filter'>();
   useBoardOnScreen(board.id);
@@ -51,7 +49,7 @@ function OpenBoardScreen({ board, columns, isAdmin }: OpenBoard) {
             onPress={() => open('members')}
             style={styles.people}
           >
-            <Avatars people={members ?? []} />
+            <Avatars people={members} />
           </Touchable>
           <IconButton label="Board menu" icon={Ellipsis} onPress={() => setSheet('menu')} />
         </>
@@ -69,15 +67,7 @@ function OpenBoardScreen({ board, columns, isAdmin }: OpenBoard) {
         )}
       </HStack>
       <Shelves board={board} />
-      {members && (
-        <Kanban
-          board={board}
-          columns={columns}
-          isAdmin={isAdmin}
-          members={members}
-          filter={filter}
-        />
-      )}
+      <Kanban board={board} columns={columns} isAdmin={isAdmin} members={members} filter={filter} />
 
       {sheet === 'filter' && (
         <FilterSheet boardId={board.id} filter={filter} onChange={setFilter} onClose={closeSheet} />

@@ -1,5 +1,5 @@
 import { moveColumn, type CardFilter } from '@focus/client';
-import { doneColumnOf, type Member } from '@focus/domain';
+import { doneColumnOf } from '@focus/domain';
 import { useMemo, useState } from 'react';
 
 import { useAction } from '../../../data/use-action';
@@ -19,7 +19,7 @@ export function Kanban({
   isAdmin,
   members,
   filter,
-}: OpenBoard & { members: Member[]; filter: CardFilter }) {
+}: OpenBoard & { filter: CardFilter }) {
   const [drag] = useState(createBoardDrag);
   const [editedId, editColumn] = useState<string>();
   const { moveTo, chooseDestination, sheet } = useCardMoves(filter);

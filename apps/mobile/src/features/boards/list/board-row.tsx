@@ -26,10 +26,10 @@ export function BoardRow({ board }: { board: ListedBoard }) {
       </View>
       <VStack grow gap="xs">
         <HStack spread gap="sm">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={2} style={styles.name}>
             {board.name}
           </Text>
-          <Text variant="meta" weight="medium" color="textSecondary" style={styles.role}>
+          <Text variant="meta" weight="medium" color="textSecondary">
             {ROLE_LABELS[board.role]}
           </Text>
         </HStack>
@@ -75,7 +75,7 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radius.control,
   },
-  role: { flexShrink: 0 },
+  name: { flex: 1, minWidth: 0 },
   track: {
     flex: 1,
     flexDirection: 'row',
