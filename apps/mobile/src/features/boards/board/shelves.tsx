@@ -54,13 +54,17 @@ function ShelfChip({
   isPressing: boolean;
   onPress: () => void;
 }) {
-  const count = useQuery(dueCardCount(boardId, shelf), { keepPrevious: true }) ?? 0;
+  const count = useQuery(dueCardCount(boardId, shelf), { keepPrevious: true });
 
   return (
     <ButtonChip
       label={shelf.name}
-      spokenLabel={`${shelf.name}, ${counted(count, 'card')} due`}
-      trailing={<Tag label={String(count)} tone={isPressing && count ? 'accent' : 'neutral'} />}
+      spokenLabel={
+        count === undefined ? shelf.name : `${shelf.name}, ${counted(count, 'card')} due`
+      }
+      trailing={
+        <Tag label={String(count ?? '–')} tone={isPressing && count ? 'accent' : 'neutral'} />
+      }
       onPress={onPress}
     />
   );
