@@ -18,29 +18,17 @@ export const overrunStopwatch = () =>
     async read({ db }) {
       const run = await db
         .selectFrom('runs')
-        .selectAll()
-        .where('mode', '=', 'stopwatch')
-        .where(({ exists, selectFrom }) =>
-          exists(
-            selectFrom('sessions')
-              .select('sessions.id')
-              .whereRef('sessions.id', '=', 'runs.id')
-              .where('durationSec', '=', STOPWATCH_LIMIT_SEC)
-              .where('isEdited', '=', false)
-              .where('invoiceId', 'is', null),
-          ),
+        .innerJoin('sessions', 'sessions.id', 'runs.id')
+        .leftJoin('run_actions as ends', (join) =>
+          join.onRef('ends.runId', '=', 'runs.id').on('ends.kind', '=', 'end'),
         )
-        .where(({ not, exists, selectFrom }) =>
-          not(
-            exists(
-              selectFrom('run_actions')
-                .select('runId')
-                .whereRef('runId', '=', 'runs.id')
-                .where('kind', '=', 'end'),
-            ),
-          ),
-        )
-        .orderBy('startedAt', 'desc')
+        .selectAll('runs')
+        .where('runs.mode', '=', 'stopwatch')
+        .where('sessions.durationSec', '=', STOPWATCH_LIMIT_SEC)
+        .where('sessions.isEdited', '=', false)
+        .where('sessions.invoiceId', 'is', null)
+        .where('ends.id', 'is', null)
+        .orderBy('runs.startedAt', 'desc')
         .limit(1)
         .executeTakeFirst();
       return run ? logOf(db, run) : null;
