@@ -9,7 +9,11 @@ import { readableVersions } from '../sync/access.ts';
 import { listDevices } from './devices.ts';
 import { listPasskeys } from './passkeys.ts';
 
-/** A ZIP of every row that the person may read, and their issued PDFs, read one file at a time. */
+const BATCH_ROWS = 2000;
+
+type Batches = AsyncIterable<unknown[]> | unknown[][];
+
+/** A ZIP of every row that the person may read, and their issued PDFs. */
 export function exportAccount(services: Services, userId: string): ReadableStream<Uint8Array> {
   return makeZip(accountFiles(services, userId));
 }
@@ -17,9 +21,9 @@ export function exportAccount(services: Services, userId: string): ReadableStrea
 async function* accountFiles({ db, pool, files }: Services, userId: string) {
   const scopes = Object.keys(await readableVersions(pool, userId));
 
-  for (const table of tableNames) yield jsonFile(table, await rowsIn(db, table, scopes));
-  yield jsonFile('devices', await listDevices(db, userId));
-  yield jsonFile('passkeys', await listPasskeys(db, userId));
+  for (const table of tableNames) yield jsonFile(table, rowsIn(db, table, scopes));
+  yield jsonFile('devices', [await listDevices(db, userId)]);
+  yield jsonFile('passkeys', [await listPasskeys(db, userId)]);
 
   const invoices = await db
     .selectFrom('invoices')
@@ -33,12 +37,31 @@ async function* accountFiles({ db, pool, files }: Services, userId: string) {
   }
 }
 
-async function rowsIn(db: Db, table: TableName, scopes: Scope[]): Promise<unknown[]> {
+/** In batches, so that years of time entries never sit in memory at once. */
+async function* rowsIn(db: Db, table: TableName, scopes: Scope[]) {
   const fields = sql.join(tables[table].fields.map((field) => sql.id(field)));
-  const found = sql`select ${fields} from ${sql.table(table)} where scope = any(${scopes})`;
-  return (await found.execute(db)).rows;
+  const listed = await sql<{ id: string }>`
+    select id from ${sql.table(table)} where scope = any(${scopes})
+  `.execute(db);
+
+  for (let start = 0; start < listed.rows.length; start += BATCH_ROWS) {
+    const ids = listed.rows.slice(start, start + BATCH_ROWS).map(({ id }) => id);
+    const batch = sql`select ${fields} from ${sql.table(table)} where id = any(${ids})`;
+    yield (await batch.execute(db)).rows;
+  }
 }
 
-function jsonFile(name: string, rows: unknown[]) {
-  return { name: `data/${name}.json`, input: JSON.stringify(rows, null, 1) };
+function jsonFile(name: string, batches: Batches) {
+  return { name: `data/${name}.json`, input: asJsonArray(batches) };
+}
+
+/** One row a line. */
+async function* asJsonArray(batches: Batches) {
+  let count = 0;
+
+  yield '[';
+  for await (const rows of batches) {
+    yield rows.map((row) => (count++ === 0 ? '\n' : ',\n') + JSON.stringify(row)).join('');
+  }
+  yield '\n]\n';
 }
