@@ -46,6 +46,7 @@ const admin = await anApiPerson(server);
 const { board } = await anApiBoard(owner);
 await server.addMember({ boardId: board.id, userId: admin.userId, role: 'admin' });
 
+await owner.push([updating('workspaces', { id: owner.workspaceId }, { businessName: 'Quill' })]);
 const issued = await aDraftOf(owner);
 await owner.call(`/api/drafts/${issued.draft.id}/issue`, issued.request);
 const [invoice] = await owner.rows('invoices');
