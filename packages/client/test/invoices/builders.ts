@@ -8,6 +8,7 @@ import {
   editBusinessProfile,
   invoiceById,
   issueDraft,
+  recordPayment,
   setProjectClient,
 } from '../../src/index.ts';
 import { aBoardWithCard } from '../builders.ts';
@@ -80,3 +81,14 @@ export async function issueAnother(business) {
   await logTime(business);
   return issue(business.device, await createDraft(business.device, business.clientId));
 }
+
+export const anItem = (device) => ({
+  id: device.newId(),
+  kind: 'item',
+  description: 'Typeface',
+  quantity: '1',
+  rate: '120',
+});
+
+export const pay = (device, invoice, amount: string) =>
+  recordPayment(device, { invoiceId: invoice.id, amount, paidOn: TODAY });
