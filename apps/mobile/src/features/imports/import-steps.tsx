@@ -1,4 +1,5 @@
 import { importBoard, importTime, type ImportOutcome } from '@focus/client';
+import { InputError } from '@focus/domain';
 import { useState } from 'react';
 
 import { useBusyAction } from '../../data/use-action';
@@ -24,7 +25,8 @@ export function ImportSteps({ file, failure, reading, setOptions, close }: Props
 
   const send = useBusyAction(async (device) => {
     const given = answers.take();
-    if (!given) return;
+    // The open question may have scrolled out of sight.
+    if (!given) throw new InputError('Answer the questions at the top first.');
 
     await sending.track(async (progress) => {
       progress.onProgress(0);

@@ -44,7 +44,7 @@ export function ReviewStep({
           {isOffline && <Banner icon={CloudOff} message="Importing needs a connection." />}
           <Button
             label={isBoard ? 'Import board' : `Import ${counted(plan.entries.length, 'entry')}`}
-            disabled={!isBoard && plan.entries.length === 0}
+            disabled={!answers.workspaceId || (!isBoard && plan.entries.length === 0)}
             onPress={onImport}
           />
         </>
