@@ -35,8 +35,15 @@ export async function anApiPerson(server, email = anEmail()) {
     device: A_PHONE,
   });
 
-  const call = (path: string, body?) =>
-    post(server, path, body, { authorization: `Bearer ${account.accessToken}` });
+  const authorization = `Bearer ${account.accessToken}`;
+  const call = (path: string, body?) => post(server, path, body, { authorization });
+  /** Resolves to the response itself, which need not be JSON. */
+  const request = (method: string, path: string, body?) =>
+    fetch(server.url + path, {
+      method,
+      headers: { authorization, ...(body && { 'content-type': 'application/json' }) },
+      body: JSON.stringify(body),
+    });
   const pull = async (cursors = {}) =>
     (await call('/api/sync/pull', { epoch: null, cursors })).body;
   const rows = async (table) => (await pull()).pages.flatMap((page) => page.rows[table] ?? []);
@@ -53,7 +60,7 @@ export async function anApiPerson(server, email = anEmail()) {
     (await pushAll([aChange(writes, overrides)])).body.results[0];
 
   const [workspace] = await rows('workspaces');
-  return { ...account, workspaceId: workspace.id, call, pull, rows, aChange, pushAll, push };
+  return { ...account, workspaceId: workspace.id, call, request, pull, rows, aChange, pushAll, push };
 }
 
 /** A board of the person's, with a project, one column and one card. */
