@@ -6,6 +6,7 @@ export * from './api/errors.ts';
 export * from './store/edits.ts';
 export * from './store/query.ts';
 export * from './sync/refused-changes.ts';
+export * from './sync/try-to-sync.ts';
 
 export * from './accounts/index.ts';
 export * from './billing/index.ts';

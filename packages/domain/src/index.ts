@@ -1,5 +1,7 @@
 export * from './fields.ts';
 export * from './input-error.ts';
+export * from './lists.ts';
+export * from './wording.ts';
 
 export * from './accounts/index.ts';
 export * from './billing/index.ts';

@@ -30,3 +30,5 @@ export function useDeviceState<Value>(select: (state: DeviceState) => Value): Va
 }
 
 export const useUserId = () => useDeviceState((state) => state.account?.userId);
+
+export const useIsOffline = () => useDeviceState((state) => state.connection === 'offline');

@@ -1,4 +1,13 @@
-import { formatMoney, type Day, type DayRange, type Decimal, type Instant } from '@focus/domain';
+import {
+  counted,
+  type Day,
+  dayOf,
+  type DayRange,
+  daysBetween,
+  type Decimal,
+  formatMoney,
+  type Instant,
+} from '@focus/domain';
 
 import type { Locale } from '../platform/locale';
 import { useAdapters } from './app-context';
@@ -19,6 +28,15 @@ const DAY_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } as const;
 
+type DayStyle = keyof typeof DAY_STYLES;
+
+/** By the days from today. */
+const DAY_NAMES = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
 /** Making a format costs far more than using one. */
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -32,23 +50,34 @@ function formatDate(locale: Locale, value: string, options: Intl.DateTimeFormatO
 export type Format = ReturnType<typeof createFormat>;
 
 export function createFormat(locale: Locale, timeZone: string) {
-  const day = (value: Day, style: keyof typeof DAY_STYLES = 'short') =>
+  const day = (value: Day, style: DayStyle = 'short') =>
     formatDate(locale, value, { ...DAY_STYLES[style], timeZone: 'UTC' });
+
+  /** With its year only where that is not the year of `other`. */
+  const dayNear = (value: Day, other: Day, style?: DayStyle) =>
+    day(value, value.slice(0, 4) === other.slice(0, 4) ? style : 'withYear');
+  const money = (amount: Decimal, currency: string) => formatMoney(amount, currency, locale.tag);
+  const decimal = (value: Decimal) => value.replace('.', locale.decimalMark);
 
   const hourCycle = locale.uses24Hours ? 'h23' : 'h12';
   const clock = locale.uses24Hours === null ? {} : ({ hourCycle } as const);
 
   return {
     day,
-    range({ from, to }: DayRange) {
-      if (from === to) return day(to, 'withYear');
-      const isOneYear = from.slice(0, 4) === to.slice(0, 4);
-      return `${day(from, isOneYear ? 'short' : 'withYear')} – ${day(to, 'withYear')}`;
-    },
+    dayNear,
+    dayName: (value: Day, today: Day, style?: DayStyle) =>
+      DAY_NAMES.get(daysBetween(today, value)) ?? dayNear(value, today, style),
+    dayAt: (instant: Instant, style?: DayStyle) => day(dayOf(instant, timeZone), style),
+    range: ({ from, to }: DayRange) =>
+      from === to ? day(to, 'withYear') : `${dayNear(from, to)} – ${day(to, 'withYear')}`,
     time: (instant: Instant) =>
       formatDate(locale, instant, { timeStyle: 'short', timeZone, ...clock }),
-    money: (amount: Decimal, currency: string) => formatMoney(amount, currency, locale.tag),
-    decimal: (value: Decimal) => value.replace('.', locale.decimalMark),
+
+    money,
+    perHour: (rate: Decimal, currency: string) => `${money(rate, currency)}/h`,
+    decimal,
+    hours: (hours: Decimal) => `${decimal(hours)} h`,
+    count: (count: number, noun: string) => counted(count, noun, locale.tag),
   };
 }
 

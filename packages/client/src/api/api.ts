@@ -1,4 +1,4 @@
-import type { Instant, TokenReply } from '@focus/domain';
+import { type Instant, REFRESH_PATH, type TokenReply } from '@focus/domain';
 
 import type { DeviceAdapters } from '../adapters.ts';
 import { saveAccount, type DeviceStateStore } from '../device-state.ts';
@@ -43,7 +43,7 @@ export function createApi(parts: {
     });
 
     try {
-      const reply = await callForTokens({ path: '/api/auth/refresh', body: { refreshToken } });
+      const reply = await callForTokens({ path: REFRESH_PATH, body: { refreshToken } });
       return reply.accessToken;
     } catch (error) {
       const { account } = state.getState();

@@ -2,10 +2,10 @@ import { businessLabel, InputError, type OwnerRemoval, type Workspace } from '@f
 import { sql } from 'kysely';
 
 import type { Device } from '../device.ts';
-import { sendCommand } from '../members/send-command.ts';
 import { update } from '../store/edits.ts';
 import { query, rowsWhere, type Reader } from '../store/query.ts';
 import { findRow } from '../store/rows.ts';
+import { sendCommand } from '../sync/send-command.ts';
 
 /** The workspaces that the person owns, with the one that they have had longest first. */
 export const ownedWorkspaces = () =>

@@ -2,7 +2,7 @@ import type { InvitationAnswer, InvitationKey, InvitationRequest } from '@focus/
 
 import type { Device } from '../device.ts';
 import { query } from '../store/query.ts';
-import { sendCommand } from './send-command.ts';
+import { sendCommand } from '../sync/send-command.ts';
 
 export const receivedInvitations = () =>
   query({

@@ -3,6 +3,7 @@ import { addMs, MINUTE_MS, nameCoTimers, SECOND_MS, type Alert, type Instant } f
 import type { Device } from '../device.ts';
 import { query, type Reader } from '../store/query.ts';
 import { findRow } from '../store/rows.ts';
+import { tryToSync } from '../sync/try-to-sync.ts';
 import { readCoTimersOn } from './co-timers.ts';
 
 /** After one alert, more of its kind from the same board belong to the same burst. */
@@ -25,8 +26,8 @@ export function watchAlerts(
     if (listener.isMuted(alert) || device.now() < (quietUntil.get(burst) ?? '')) return;
     quietUntil.set(burst, addMs(device.now(), BURST_MS[alert.type]));
 
-    // An alert can overtake the rows that it is about. Sync deals with its own failures.
-    await Promise.allSettled([device.sync.now()]);
+    // An alert can overtake the rows that it is about.
+    await tryToSync(device);
     const words = await device.read(alertWords(alert));
     if (words) await listener.show({ ...alert, ...words });
   }

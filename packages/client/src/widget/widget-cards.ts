@@ -1,4 +1,4 @@
-import type { DayRange } from '@focus/domain';
+import { type DayRange, withItem } from '@focus/domain';
 
 import { dueCards } from '../boards/due-cards.ts';
 import type { Device } from '../device.ts';
@@ -31,8 +31,7 @@ export const widgetProjects = () =>
 /** The choice stays on this device. */
 export function pickWidgetProject(device: Device, projectId: string, isPicked: boolean) {
   return device.store.write(async (tx) => {
-    const others = (await readPickedIds(tx.db)).filter((id) => id !== projectId);
-    await writeValue(tx, PICKED_IDS, isPicked ? [...others, projectId] : others);
+    await writeValue(tx, PICKED_IDS, withItem(await readPickedIds(tx.db), projectId, isPicked));
   });
 }
 

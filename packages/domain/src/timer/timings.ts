@@ -1,6 +1,7 @@
 import { addMs, msBetween, SECOND_MS } from '../calendar/instants.ts';
 import type { Instant } from '../fields.ts';
 import { derivedId } from '../sync/derived-id.ts';
+import { firstName } from '../wording.ts';
 import { STOPWATCH_PLAN, type RunPlan } from './plan.ts';
 import type { Run, Timing } from './records.ts';
 import { MIN_TIMED_SESSION_SEC } from './run-session.ts';
@@ -50,6 +51,6 @@ export function planJoining(timings: Timing[], now: Instant): RunPlan | undefine
 
 /** As "Theo", "Theo and Ines" or "Theo and 2 others". */
 export function nameCoTimers(people: { displayName: string }[]): string {
-  const names = people.map(({ displayName }) => displayName.trim().split(/\s+/)[0]);
+  const names = people.map(({ displayName }) => firstName(displayName));
   return names.length > 2 ? `${names[0]} and ${names.length - 1} others` : names.join(' and ');
 }

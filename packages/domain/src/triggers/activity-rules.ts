@@ -1,5 +1,5 @@
-import { wallClockOf } from '../calendar/days.ts';
 import type { Instant } from '../fields.ts';
+import { clockTimeOf } from '../time/entry-times.ts';
 
 const SITTING_BELOW_STEPS = 100;
 const SITTING_HOURS = { from: '08:00', until: '20:00' };
@@ -17,7 +17,7 @@ export function isSittingTooLong(
   steps: { earlierToday: number | null; inWindow: number | null },
   { now, timeZone }: { now: Instant; timeZone: string },
 ): boolean {
-  const time = wallClockOf(now, timeZone).slice(11, 16);
+  const time = clockTimeOf(now, timeZone);
   if (time < SITTING_HOURS.from || time >= SITTING_HOURS.until) return false;
 
   return (steps.earlierToday ?? 0) > 0 && (steps.inWindow ?? 0) < SITTING_BELOW_STEPS;

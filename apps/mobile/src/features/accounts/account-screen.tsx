@@ -4,6 +4,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 
 import { useDeviceState } from '../../data/app-context';
+import { useOpenPrivacyPage } from '../../data/use-open-privacy-page';
 import { useQuery } from '../../data/use-query';
 import { Avatar } from '../../ui/avatar';
 import { Banner } from '../../ui/banner';
@@ -11,7 +12,6 @@ import { Panel, RowGroup, Section } from '../../ui/panel';
 import { LinkRow, Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useOpenPrivacyPage } from '../triggers/use-open-privacy-page';
 import { DevicesSection } from './devices-section';
 import { ExportButton } from './export-button';
 import { PasskeysSection } from './passkeys-section';

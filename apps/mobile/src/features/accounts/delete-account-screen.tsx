@@ -1,5 +1,5 @@
 import { deleteAccount, fetchLostBoards } from '@focus/client';
-import { normalizeEmail, type LostBoard } from '@focus/domain';
+import { counted, type LostBoard, normalizeEmail } from '@focus/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 
@@ -88,13 +88,7 @@ function LostBoards({ boards }: { boards: LostBoard[] }) {
     <Section title="Boards that other people will lose" color="danger">
       <RowGroup>
         {boards.map(({ id, name, otherMemberCount }) => (
-          <Row
-            key={id}
-            title={name}
-            subtitle={
-              otherMemberCount === 1 ? '1 other member' : `${otherMemberCount} other members`
-            }
-          />
+          <Row key={id} title={name} subtitle={counted(otherMemberCount, 'other member')} />
         ))}
       </RowGroup>
       <Text variant="meta" color="textMuted">

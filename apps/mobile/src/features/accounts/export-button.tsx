@@ -1,18 +1,18 @@
 import { exportAccount } from '@focus/client';
 import Download from 'lucide-react-native/icons/download';
 
-import { useAdapters } from '../../data/app-context';
-import { useBusyAction } from '../../data/use-action';
 import { useToday } from '../../data/use-now';
+import { useShareFile } from '../../data/use-share-file';
 import { Button } from '../../ui/button';
 
 export function ExportButton() {
-  const { shareFile } = useAdapters();
   const name = `focus-timer-export-${useToday()}.zip`;
 
-  const { run, isBusy } = useBusyAction(async (device) =>
-    shareFile({ name, mimeType: 'application/zip', content: await exportAccount(device) }),
-  );
+  const { run, isBusy } = useShareFile(async (device) => ({
+    name,
+    mimeType: 'application/zip',
+    content: await exportAccount(device),
+  }));
 
   return (
     <Button

@@ -3,12 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import icon from '../../../assets/icon-rounded.png';
 import { useDeviceState } from '../../data/app-context';
+import { useOpenPrivacyPage } from '../../data/use-open-privacy-page';
 import { Button } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
 import { HStack, VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { useOpenPrivacyPage } from '../triggers/use-open-privacy-page';
 import { useUnsentChanges } from './use-unsent-changes';
 
 export function SignInWelcome() {

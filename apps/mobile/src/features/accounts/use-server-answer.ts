@@ -1,12 +1,12 @@
 import type { Device } from '@focus/client';
 import { useQuery } from '@tanstack/react-query';
 
-import { useDevice, useDeviceState } from '../../data/app-context';
+import { useDevice, useIsOffline } from '../../data/app-context';
 
 /** What only the server knows. It is asked when the screen opens, and when the connection returns. */
 export function useServerAnswer<Answer>(name: string, ask: (device: Device) => Promise<Answer>) {
   const device = useDevice();
-  const isOffline = useDeviceState((state) => state.connection === 'offline');
+  const isOffline = useIsOffline();
 
   const { data, isError, refetch } = useQuery({
     queryKey: [name],

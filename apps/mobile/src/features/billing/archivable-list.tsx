@@ -2,13 +2,13 @@ import type { Instant } from '@focus/domain';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Footnote } from '../../ui/footnote';
 import { VStack } from '../../ui/layout';
 import { List } from '../../ui/list';
 import { PanelSlice } from '../../ui/panel';
 import { Segmented } from '../../ui/segmented';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/tokens';
-import { Footnote } from '../members/footnote';
 
 const SEARCH_FROM_COUNT = 12;
 

@@ -5,8 +5,8 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 
 import { useAction } from '../../data/use-action';
 import { Button } from '../../ui/button';
+import { Footnote } from '../../ui/footnote';
 import { VStack } from '../../ui/layout';
-import { Footnote } from '../members/footnote';
 
 /** Acts at once, and leaves the form around it as it is. A second tap undoes it. */
 export function ArchiveButton({

@@ -2,9 +2,8 @@ import { clientList } from '@focus/client';
 
 import { useFormat } from '../../data/use-format';
 import { useQuery } from '../../data/use-query';
+import { SelectOrAddField } from '../../ui/select-or-add-field';
 import { NewClientSheet } from './new-client-sheet';
-import { perHour } from './per-hour';
-import { SelectOrAddField } from './select-or-add-field';
 
 /** Picks one of a workspace's clients or none, or makes a new one. */
 export function ClientField({
@@ -26,7 +25,7 @@ export function ClientField({
     .map((client) => ({
       value: client.id,
       label: client.name,
-      detail: perHour(format, client.defaultRate, client.currency),
+      detail: format.perHour(client.defaultRate, client.currency),
     }));
 
   return (

@@ -2,11 +2,11 @@ import type { TaxKind } from '@focus/domain';
 import { useController } from 'react-hook-form';
 
 import { Field } from '../../ui/field';
+import { FormSection } from '../../ui/form-section';
 import { Segmented } from '../../ui/segmented';
 import { SelectField } from '../../ui/select-field';
 import { FormTextField } from '../../ui/text-field';
 import { CountryField } from './country-field';
-import { FormSection } from './form-section';
 import { PROFILE_INPUTS } from './profile-inputs';
 import { TAX_KINDS } from './tax-kinds';
 import type { ClientForm } from './use-client-form';

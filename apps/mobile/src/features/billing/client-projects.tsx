@@ -7,9 +7,9 @@ import { useAction } from '../../data/use-action';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
 import { ChoiceSheet } from '../../ui/choice-sheet';
+import { Footnote } from '../../ui/footnote';
+import { FormSection } from '../../ui/form-section';
 import { RowGroup } from '../../ui/panel';
-import { Footnote } from '../members/footnote';
-import { FormSection } from './form-section';
 import { projectChoice } from './project-field';
 import { ProjectRow } from './project-row';
 

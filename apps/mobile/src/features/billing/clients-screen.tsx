@@ -11,7 +11,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { LinkRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
 import { ArchivableList } from './archivable-list';
-import { perHour } from './per-hour';
 
 export function ClientsScreen() {
   const format = useFormat();
@@ -44,7 +43,7 @@ export function ClientsScreen() {
             <LinkRow
               title={client.name}
               subtitle={subtitleOf(client)}
-              trailing={perHour(format, client.defaultRate, client.currency)}
+              trailing={format.perHour(client.defaultRate, client.currency)}
               onPress={() => router.push(`/client/${client.id}`)}
             />
           )}

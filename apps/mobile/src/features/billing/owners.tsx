@@ -8,11 +8,11 @@ import { useBusyAction } from '../../data/use-action';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
+import { FormSection } from '../../ui/form-section';
 import { RowGroup } from '../../ui/panel';
 import { InviteSheet } from '../members/invite-sheet';
 import { OpenInvitations } from '../members/open-invitations';
 import { PersonRow } from '../members/person-row';
-import { FormSection } from './form-section';
 
 export function Owners({ workspaceId }: { workspaceId: string }) {
   const owners = useQuery(workspaceOwners(workspaceId));

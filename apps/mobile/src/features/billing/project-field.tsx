@@ -1,10 +1,11 @@
-import { ownedWorkspaces, projectList, type ResultOf } from '@focus/client';
+import { projectList, type ResultOf } from '@focus/client';
 
+import { useIsOwner } from '../../data/use-is-owner';
 import { useQuery } from '../../data/use-query';
 import type { FieldProps } from '../../ui/field';
+import { SelectOrAddField } from '../../ui/select-or-add-field';
 import { ProjectDot } from '../../ui/tag';
 import { NewProjectSheet } from './new-project-sheet';
-import { SelectOrAddField } from './select-or-add-field';
 
 export const projectChoice = (project: ResultOf<typeof projectList>[number]) => ({
   value: project.id,
@@ -27,8 +28,7 @@ export function ProjectField({
   placeholder?: string;
   disabled?: boolean;
 }) {
-  const owned = useQuery(ownedWorkspaces()) ?? [];
-  const mayAdd = workspaceId === undefined || owned.some(({ id }) => id === workspaceId);
+  const mayAdd = useIsOwner(workspaceId) || workspaceId === undefined;
 
   const projects = useQuery(projectList()) ?? [];
   const choices = projects

@@ -3,10 +3,9 @@ import { useController } from 'react-hook-form';
 
 import { useFormat } from '../../data/use-format';
 import { useQuery } from '../../data/use-query';
+import { FormSection } from '../../ui/form-section';
 import { FormTextField } from '../../ui/text-field';
 import { ClientField } from './client-field';
-import { FormSection } from './form-section';
-import { perHour } from './per-hour';
 import type { ProjectForm } from './use-project-form';
 
 /** The three levels of rate, from the client's to a person's. Each overrides the one before. */
@@ -35,7 +34,7 @@ export function ProjectRateFields({
         placeholder="Client’s rate"
         hint={
           client
-            ? `${client.currency} an hour. Left blank, the client’s ${perHour(format, client.defaultRate, client.currency)} applies.`
+            ? `${client.currency} an hour. Left blank, the client’s ${format.perHour(client.defaultRate, client.currency)} applies.`
             : 'Its time can be invoiced once it has a client, in that client’s currency.'
         }
       />

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 import { useFormat, type Format } from '../../data/use-format';
 import { LinkRow } from '../../ui/row';
 import { ProjectLine } from '../../ui/tag';
-import { perHour } from './per-hour';
 
 type ListedProject = ResultOf<typeof projectList>[number];
 
@@ -29,5 +28,5 @@ function priceOf({ isBillable, hourlyRate, clientRate, currency }: ListedProject
   if (clientRate === null || currency === null) return undefined;
 
   const rate = hourlyRateOf({ personRate: null, projectRate: hourlyRate, clientRate });
-  return perHour(format, rate, currency);
+  return format.perHour(rate, currency);
 }

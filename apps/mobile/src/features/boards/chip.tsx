@@ -6,11 +6,6 @@ import { makeStyles } from '../../ui/theme';
 import { radius, space, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
-export function withItem<Item>(items: Item[], item: Item, isPresent: boolean): Item[] {
-  const others = items.filter((other) => other !== item);
-  return isPresent ? [...others, item] : others;
-}
-
 /** One of several short choices that can each be on or off. */
 export function CheckChip({
   label,

@@ -1,5 +1,5 @@
 import { boardMembers, cardSubtasks, tickSubtask } from '@focus/client';
-import { MINUTE_MS, type Subtask } from '@focus/domain';
+import { firstName, MINUTE_MS, type Subtask } from '@focus/domain';
 import { StyleSheet } from 'react-native';
 
 import { useUserId } from '../../data/app-context';
@@ -11,7 +11,7 @@ import { RowGroup, Section } from '../../ui/panel';
 import { Text } from '../../ui/text';
 import { space, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { firstName, subtaskProgress, timeAgo } from './wording';
+import { subtaskProgress, timeAgo } from './wording';
 
 /** A card's subtasks, to tick and nothing more. Shows nothing for a card that has none. */
 export function SubtaskChecklist({ cardId }: { cardId: string }) {

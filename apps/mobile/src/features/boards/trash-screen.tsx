@@ -1,12 +1,11 @@
 import { purgeCard, restoreCard, trashedCards, type TrashedCard } from '@focus/client';
-import { dayOf, TRASH_DAYS } from '@focus/domain';
+import { TRASH_DAYS } from '@focus/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAction } from '../../data/use-action';
 import { useFormat } from '../../data/use-format';
-import { useTimeZone } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
 import { Button, IconButton } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -75,7 +74,7 @@ function BoardTrash({ board }: OpenBoard) {
 }
 
 function TrashRow({ card, onPurge }: { card: TrashedCard; onPurge: () => void }) {
-  const deletedOn = useFormat().day(dayOf(card.deletedAt, useTimeZone()));
+  const deletedOn = useFormat().dayAt(card.deletedAt);
   const restore = useAction(async (device) => {
     await restoreCard(device, card.id);
     showToast('Card restored');

@@ -26,7 +26,7 @@ export function ChooseClientsSheet({
       footer={<Button label="Done" onPress={onClose} />}
     >
       {listed.map(({ id, name, hours }) => (
-        <Section key={id} title={name} trailing={`${format.decimal(hours)} h`}>
+        <Section key={id} title={name} trailing={format.hours(hours)}>
           <Panel padded>
             <ProjectClientField projectId={id} />
           </Panel>

@@ -16,7 +16,7 @@ import { Button } from '../../ui/button';
 import { ChoiceSheet } from '../../ui/choice-sheet';
 import { DayRangeSheet, DaySheet } from '../../ui/day-field';
 import { FieldGrid, GridField } from '../../ui/field-grid';
-import { HStack } from '../../ui/layout';
+import { Shortcuts } from '../../ui/shortcuts';
 import { DraftTextSheet } from './draft-text-sheet';
 import { useIssueDate } from './use-issue-date';
 
@@ -84,6 +84,10 @@ function PeriodSheet({ view, onClose }: SheetProps) {
   const { locale } = useAdapters();
   const { lastMonth, thisMonth } = rangePresets(useIssueDate(view), locale.firstWeekday);
   const setPeriod = useAction(setDraftPeriod);
+  const shortcuts = [
+    { label: 'Last month', value: lastMonth },
+    { label: 'This month', value: thisMonth },
+  ];
 
   function choose(period: DayRange) {
     onClose();
@@ -92,10 +96,7 @@ function PeriodSheet({ view, onClose }: SheetProps) {
 
   return (
     <DayRangeSheet title="Period" value={periodOf(view.draft)} onChoose={choose} onClose={onClose}>
-      <HStack gap="sm" wrap>
-        <Button label="Last month" variant="neutral" small grow onPress={() => choose(lastMonth)} />
-        <Button label="This month" variant="neutral" small grow onPress={() => choose(thisMonth)} />
-      </HStack>
+      <Shortcuts options={shortcuts} onChoose={choose} />
     </DayRangeSheet>
   );
 }

@@ -7,7 +7,7 @@ import Send from 'lucide-react-native/icons/send';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 
-import { useDeviceState } from '../../data/app-context';
+import { useIsOffline } from '../../data/app-context';
 import { useFormat } from '../../data/use-format';
 import { Button } from '../../ui/button';
 import { Icon } from '../../ui/icon';
@@ -22,7 +22,7 @@ export function DraftFooter({ view, issue }: { view: DraftView; issue: IssueDraf
   const { draft, client, workspace, priced } = view;
   const format = useFormat();
   const issueDate = useIssueDate(view);
-  const isOffline = useDeviceState(({ connection }) => connection === 'offline');
+  const isOffline = useIsOffline();
   const [isSending, setIsSending] = useState(false);
   const [naming, setNaming] = useState<{ proceed: () => void }>();
 

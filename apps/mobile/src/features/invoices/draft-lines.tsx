@@ -45,7 +45,7 @@ export function DraftLines({
         ListHeaderComponent={
           <VStack gap="gutter" style={styles.header}>
             {above}
-            <SectionHeading title="Lines" trailing={`${format.decimal(priced.hours)} h`} />
+            <SectionHeading title="Lines" trailing={format.hours(priced.hours)} />
           </VStack>
         }
         renderItem={({ item: line, index }) => (

@@ -1,5 +1,5 @@
 import type { draftList, invoiceList, ResultOf } from '@focus/client';
-import { isAwaitingPayment } from '@focus/domain';
+import { type Day, isAwaitingPayment } from '@focus/domain';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -33,13 +33,13 @@ export function DraftRow({ draft }: { draft: ResultOf<typeof draftList>[number] 
 export function InvoiceRow({ invoice }: { invoice: ListedInvoice }) {
   const { status, deliveryState } = invoice;
   const format = useFormat();
-  const thisYear = useToday().slice(0, 4);
+  const today = useToday();
 
   return (
     <StatusRow
       clientName={invoice.buyer.name}
       total={format.money(invoice.total, invoice.currency)}
-      detail={`${invoice.number} · ${keyDateOf(invoice, format, thisYear)}`}
+      detail={`${invoice.number} · ${keyDateOf(invoice, format, today)}`}
       status={status}
       warning={
         deliveryState && isAwaitingPayment(status) ? DELIVERY_WARNINGS[deliveryState] : undefined
@@ -49,8 +49,8 @@ export function InvoiceRow({ invoice }: { invoice: ListedInvoice }) {
   );
 }
 
-function keyDateOf(invoice: ListedInvoice, format: Format, thisYear: string): string {
-  const spell = (day: string) => format.day(day, day.startsWith(thisYear) ? 'short' : 'withYear');
+function keyDateOf(invoice: ListedInvoice, format: Format, today: Day): string {
+  const spell = (day: Day) => format.dayNear(day, today);
 
   if (isAwaitingPayment(invoice.status)) return `Due ${spell(invoice.dueDate)}`;
   if (invoice.lastPaidOn) return `Paid ${spell(invoice.lastPaidOn)}`;

@@ -1,9 +1,10 @@
-import { invoiceById, type InvoiceView } from '@focus/client';
+import { invoiceById, invoiceFile, type InvoiceView } from '@focus/client';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 
 import { useToday } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
+import { useShareFile } from '../../data/use-share-file';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -12,7 +13,6 @@ import { InvoiceProgress } from './invoice-progress';
 import { InvoiceSummary } from './invoice-summary';
 import { OverdueBanner } from './overdue-banner';
 import { PaymentList } from './payment-list';
-import { useShareInvoice } from './use-share-invoice';
 
 export function InvoiceScreen() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
@@ -33,7 +33,7 @@ export function InvoiceScreen() {
 }
 
 function InvoiceDetail({ invoice }: { invoice: InvoiceView }) {
-  const share = useShareInvoice();
+  const share = useShareFile(invoiceFile);
 
   return (
     <Screen

@@ -6,10 +6,9 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAdapters } from '../../data/app-context';
-import { useBusyAction } from '../../data/use-action';
 import { useToday } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
+import { useShareFile } from '../../data/use-share-file';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { VStack } from '../../ui/layout';
@@ -25,7 +24,6 @@ import { ReadyToBillPanel } from './ready-to-bill-panel';
 import { passesFilter, STATUS_FILTERS, type StatusFilter } from './statuses';
 
 export function InvoicesScreen() {
-  const { shareFile } = useAdapters();
   const today = useToday();
   const ready = useQuery(readyToBill());
   const drafts = useQuery(draftList());
@@ -33,10 +31,11 @@ export function InvoicesScreen() {
   const [filter, setFilter] = useState<StatusFilter>('all');
   const [isCreating, setIsCreating] = useState(false);
 
-  const exportCsv = useBusyAction(async (device) => {
-    const content = await invoiceCsv(device, today);
-    await shareFile({ name: `invoices-${today}.csv`, mimeType: 'text/csv', content });
-  });
+  const exportCsv = useShareFile(async (device) => ({
+    name: `invoices-${today}.csv`,
+    mimeType: 'text/csv',
+    content: await invoiceCsv(device, today),
+  }));
 
   if (!ready || !drafts || !invoices) return <Screen title="Invoices" largeTitle scroll={false} />;
 

@@ -1,10 +1,9 @@
 import { remindClient, type InvoiceView } from '@focus/client';
-import { dayOf, daysBetween } from '@focus/domain';
+import { counted, dayOf, daysBetween } from '@focus/domain';
 
 import { useBusyAction } from '../../data/use-action';
 import { useTimeZone, useToday } from '../../data/use-now';
 import { Banner } from '../../ui/banner';
-import { counted } from '../boards/wording';
 
 /** Offers the reminder once a day, since a single tap sends it. */
 export function OverdueBanner({ invoice }: { invoice: InvoiceView }) {

@@ -1,4 +1,4 @@
-import { draftPdf, invoicePdf, type Device } from '@focus/client';
+import { type Device, draftPdf, invoiceFile, invoicePdf } from '@focus/client';
 import { useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import Share from 'lucide-react-native/icons/share';
@@ -7,12 +7,12 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useDevice } from '../../data/app-context';
 import { explainFailure } from '../../data/use-action';
+import { useShareFile } from '../../data/use-share-file';
 import { holdPdf, PdfView } from '../../platform/invoices/pdf-view';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
 import { useColors } from '../../ui/theme';
-import { useShareInvoice } from './use-share-invoice';
 
 export function DraftPdfScreen() {
   const { draftId } = useLocalSearchParams<{ draftId: string }>();
@@ -26,7 +26,7 @@ export function DraftPdfScreen() {
 
 export function InvoicePdfScreen() {
   const { invoiceId } = useLocalSearchParams<{ invoiceId: string }>();
-  const share = useShareInvoice();
+  const share = useShareFile(invoiceFile);
 
   return (
     <Screen

@@ -28,7 +28,7 @@ export function ReadyToBillPanel({ ready }: { ready: ReadyToBill }) {
             Ready to bill
           </Text>
           <Text variant="callout" color="textMuted" tabular>
-            {hasTime ? `${format.decimal(ready.hours)} h unbilled` : 'No unbilled time'}
+            {hasTime ? `${format.hours(ready.hours)} unbilled` : 'No unbilled time'}
           </Text>
         </HStack>
         {totals.map(({ currency, amount }) => (
@@ -50,7 +50,7 @@ export function ReadyToBillPanel({ ready }: { ready: ReadyToBill }) {
           <Divider inset={clients.length > 0} />
           <Row
             title="No client"
-            subtitle={`${format.decimal(noClient.hours)} h billable`}
+            subtitle={`${format.hours(noClient.hours)} billable`}
             trailing={
               <Button
                 label="Choose client"
@@ -72,7 +72,7 @@ export function ReadyToBillPanel({ ready }: { ready: ReadyToBill }) {
 function ClientRow({ client }: { client: ReadyToBill['clients'][number] }) {
   const { name, rate, currency } = client;
   const format = useFormat();
-  const hours = `${format.decimal(client.hours)} h`;
+  const hours = format.hours(client.hours);
 
   const bill = useBusyAction(async (device) =>
     router.push(`/draft/${await billClient(device, client.id)}`),

@@ -1,5 +1,5 @@
 import type { InvoiceView } from '@focus/client';
-import { dayOf, daysBetween, type Day, type Delivery, type Instant } from '@focus/domain';
+import { counted, type Day, dayOf, daysBetween, type Delivery, type Instant } from '@focus/domain';
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
@@ -9,7 +9,6 @@ import { useFormat, type Format } from '../../data/use-format';
 import { useTimeZone, useToday } from '../../data/use-now';
 import type { Glyph } from '../../ui/icon';
 import type { Tone } from '../../ui/tokens';
-import { counted } from '../boards/wording';
 
 export interface Step {
   key: string;
@@ -39,7 +38,7 @@ export function useProgressSteps(invoice: InvoiceView): Step[] {
 
   function spell(instant: Instant) {
     const day = dayOf(instant, timeZone);
-    return day === today ? format.time(instant) : format.day(day);
+    return day === today ? format.time(instant) : format.dayNear(day, today);
   }
 
   return [
@@ -60,7 +59,7 @@ function issueStep({ number, hours, taskCount }: InvoiceView, format: Format): S
   const step = { ...DONE, key: 'issue' };
   if (taskCount === 0) return { ...step, title: 'Issued', detail: `As ${number}` };
 
-  const detail = `${format.decimal(hours)} h across ${counted(taskCount, 'task')}`;
+  const detail = `${format.hours(hours)} across ${counted(taskCount, 'task')}`;
   return { ...step, title: 'Time marked as billed', detail };
 }
 

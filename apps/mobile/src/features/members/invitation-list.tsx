@@ -1,5 +1,5 @@
 import { answerInvitation, receivedInvitations } from '@focus/client';
-import type { ReceivedInvitation } from '@focus/domain';
+import { counted, type ReceivedInvitation } from '@focus/domain';
 import Building from 'lucide-react-native/icons/building';
 import Mail from 'lucide-react-native/icons/mail';
 
@@ -73,5 +73,5 @@ function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
 
 function summaryOf({ inviterName, role, teamSize }: ReceivedInvitation): string {
   if (role === 'owner') return `${inviterName} invited you to be an owner`;
-  return `${inviterName} invited you · ${teamSize} ${teamSize === 1 ? 'member' : 'members'}`;
+  return `${inviterName} invited you · ${counted(teamSize, 'member')}`;
 }

@@ -4,7 +4,7 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useController, useForm } from 'react-hook-form';
 
-import { useDeviceState } from '../../data/app-context';
+import { useIsOffline } from '../../data/app-context';
 import { explainFailure, useBusyAction } from '../../data/use-action';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
@@ -25,7 +25,7 @@ export function InviteSheet({
   defaultRole: InvitationRequest['role'];
   onClose: () => void;
 }) {
-  const isOffline = useDeviceState(({ connection }) => connection === 'offline');
+  const isOffline = useIsOffline();
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: standardSchemaResolver(InvitationRequest),
     defaultValues: { teamId, role: defaultRole, email: '' },

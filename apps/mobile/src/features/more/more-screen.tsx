@@ -12,8 +12,8 @@ import { Avatar } from '../../ui/avatar';
 import { RowGroup, Section } from '../../ui/panel';
 import { LinkRow } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { RoutineLinks } from '../triggers/routine-links';
 import { MoreLink } from './more-link';
+import { RoutineLinks } from './routine-links';
 
 export function MoreScreen() {
   const user = useQuery(profile());

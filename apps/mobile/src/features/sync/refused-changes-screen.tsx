@@ -1,10 +1,8 @@
 import { dismissRefusedChange, refusedChanges, type ResultOf } from '@focus/client';
-import { dayOf } from '@focus/domain';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 
 import { useAction } from '../../data/use-action';
 import { useFormat } from '../../data/use-format';
-import { useTimeZone } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
@@ -41,7 +39,6 @@ export function RefusedChangesScreen() {
 
 function RefusedChange({ change }: { change: ResultOf<typeof refusedChanges>[number] }) {
   const format = useFormat();
-  const day = dayOf(change.at, useTimeZone());
   const dismiss = useAction(dismissRefusedChange);
 
   return (
@@ -49,7 +46,7 @@ function RefusedChange({ change }: { change: ResultOf<typeof refusedChanges>[num
       <VStack gap="xs">
         <Text variant="headline">{change.label}</Text>
         <Text variant="meta" color="textMuted">
-          {format.day(day)}, {format.time(change.at)}
+          {format.dayAt(change.at)}, {format.time(change.at)}
         </Text>
       </VStack>
       <Text color="danger">{change.reason}</Text>

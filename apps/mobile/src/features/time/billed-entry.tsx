@@ -1,11 +1,9 @@
-import { ownedWorkspaces } from '@focus/client';
-import { BILLED_TIME_IS_LOCKED, dayOf, formatDuration, type Session } from '@focus/domain';
+import { BILLED_TIME_IS_LOCKED, formatDuration, type Session } from '@focus/domain';
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 
 import { useFormat } from '../../data/use-format';
-import { useTimeZone } from '../../data/use-now';
-import { useQuery } from '../../data/use-query';
+import { useIsOwner } from '../../data/use-is-owner';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/panel';
@@ -17,8 +15,7 @@ const ASK_AN_OWNER = 'This time is on an invoice. To change it, ask an owner to 
 
 export function BilledEntry({ entry }: { entry: Session }) {
   const format = useFormat();
-  const day = dayOf(entry.start, useTimeZone());
-  const isOwner = useQuery(ownedWorkspaces())?.some(({ id }) => id === entry.workspaceId);
+  const isOwner = useIsOwner(entry.workspaceId);
   const openInvoice = () => router.dismissTo(`/invoices/${entry.invoiceId}`);
 
   return (
@@ -33,7 +30,7 @@ export function BilledEntry({ entry }: { entry: Session }) {
       />
       <RowGroup>
         <Row title={entry.task} subtitle={entry.note || undefined} />
-        <Row title="Date" trailing={format.day(day, 'withYear')} />
+        <Row title="Date" trailing={format.dayAt(entry.start, 'withYear')} />
         <Row title="Time" trailing={timeSpanOf(entry, format)} />
         <Row title="Duration" trailing={formatDuration(entry.durationSec)} />
       </RowGroup>

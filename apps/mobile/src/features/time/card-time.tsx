@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 
 import { useFormat } from '../../data/use-format';
-import { useTimeZone } from '../../data/use-now';
+import { useTimeZone, useToday } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
 import { Avatar } from '../../ui/avatar';
 import { Icon } from '../../ui/icon';
@@ -12,13 +12,12 @@ import { RowGroup, Section } from '../../ui/panel';
 import { LinkRow, Row } from '../../ui/row';
 import { Touchable } from '../../ui/touchable';
 import { openEntry, timeSpanOf } from './entry-rows';
-import { useDayName } from './use-day-name';
 
 export const addTimeTo = (cardId: string) => router.push(`/entry/new?cardId=${cardId}`);
 
 export function CardTime({ cardId }: { cardId: string }) {
   const format = useFormat();
-  const dayName = useDayName();
+  const today = useToday();
   const timeZone = useTimeZone();
   const totalSec = useQuery(cardTotalSec(cardId));
   const sessions = useQuery(cardSessions(cardId));
@@ -31,7 +30,7 @@ export function CardTime({ cardId }: { cardId: string }) {
         {latest && (
           <Touchable onPress={() => openEntry(latest)}>
             <Row
-              title={`${dayName(dayOf(latest.start, timeZone), 'short')} ${timeSpanOf(latest, format)}`}
+              title={`${format.dayName(dayOf(latest.start, timeZone), today)} ${timeSpanOf(latest, format)}`}
               leading={<Avatar person={{ ...latest, displayName: latest.personName }} />}
               trailing={formatDuration(latest.durationSec)}
             />

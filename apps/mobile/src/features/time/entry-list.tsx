@@ -3,11 +3,12 @@ import { formatDuration, type TimesheetDay, type TimesheetTask } from '@focus/do
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFormat } from '../../data/use-format';
+import { useToday } from '../../data/use-now';
 import { List } from '../../ui/list';
 import { PanelSlice, SectionHeading } from '../../ui/panel';
 import { space } from '../../ui/tokens';
 import { EntryRow, SessionRow, TaskRow } from './entry-rows';
-import { useDayName } from './use-day-name';
 
 export const ENTRIES_PER_PAGE = 60;
 
@@ -30,7 +31,8 @@ export function EntryList({
   header?: ReactElement;
   empty: ReactElement;
 }) {
-  const dayName = useDayName();
+  const format = useFormat();
+  const today = useToday();
   const [unfolded, setUnfolded] = useState<Record<string, boolean>>({});
   const days = page?.days ?? [];
 
@@ -57,7 +59,7 @@ export function EntryList({
         item.kind === 'day' ? (
           <View style={styles.heading}>
             <SectionHeading
-              title={dayName(item.day.day, 'long')}
+              title={format.dayName(item.day.day, today, 'long')}
               trailing={formatDuration(item.day.totalSec)}
             />
           </View>

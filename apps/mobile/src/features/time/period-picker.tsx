@@ -3,10 +3,9 @@ import { useState } from 'react';
 
 import { useAdapters } from '../../data/app-context';
 import { useToday } from '../../data/use-now';
-import { Button } from '../../ui/button';
 import { DayRangeSheet } from '../../ui/day-field';
-import { HStack } from '../../ui/layout';
 import { Segmented } from '../../ui/segmented';
+import { Shortcuts } from '../../ui/shortcuts';
 
 /** A preset is kept by name, so that it moves on at midnight. */
 export type Period = 'today' | 'thisWeek' | 'lastMonth' | DayRange;
@@ -35,11 +34,11 @@ export function PeriodPicker({
   const range = useRangeOf(value);
   const [isPicking, setIsPicking] = useState(false);
 
-  const shortcuts = {
-    Yesterday: rangePresets(addDays(today, -1), firstWeekday).today,
-    'Last week': rangePresets(addDays(today, -7), firstWeekday).thisWeek,
-    'This month': rangePresets(today, firstWeekday).thisMonth,
-  };
+  const shortcuts = [
+    { label: 'Yesterday', value: rangePresets(addDays(today, -1), firstWeekday).today },
+    { label: 'Last week', value: rangePresets(addDays(today, -7), firstWeekday).thisWeek },
+    { label: 'This month', value: rangePresets(today, firstWeekday).thisMonth },
+  ];
 
   function takeShortcut(days: DayRange) {
     setIsPicking(false);
@@ -61,18 +60,7 @@ export function PeriodPicker({
           onChoose={onChange}
           onClose={() => setIsPicking(false)}
         >
-          <HStack gap="sm" wrap>
-            {Object.entries(shortcuts).map(([label, days]) => (
-              <Button
-                key={label}
-                label={label}
-                variant="neutral"
-                small
-                grow
-                onPress={() => takeShortcut(days)}
-              />
-            ))}
-          </HStack>
+          <Shortcuts options={shortcuts} onChoose={takeShortcut} />
         </DayRangeSheet>
       )}
     </>

@@ -1,4 +1,4 @@
-import { controlTimer, type Device } from '@focus/client';
+import { controlTimer, type Device, tryToSync } from '@focus/client';
 import { InputError } from '@focus/domain';
 
 import type { LaunchedApp, Service } from '../../data/app-context';
@@ -31,7 +31,7 @@ export function startTimerService({ adapters, opening }: LaunchedApp): Service {
       if (!(error instanceof InputError)) device.adapters.reportError(error);
     });
     // Offline, the change stays queued.
-    await Promise.allSettled([device.sync.now()]);
+    await tryToSync(device);
     await device.timer.refresh();
     await follower.caughtUp();
   }

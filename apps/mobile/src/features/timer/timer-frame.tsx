@@ -3,16 +3,16 @@ import { router, Stack } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useQuery } from '../../data/use-query';
 import { IconButton } from '../../ui/button';
 import { goBack } from '../../ui/go-back';
 import { HStack, VStack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
+import { ProjectDot } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { useProjectColor } from '../../ui/theme';
-import { radius, space } from '../../ui/tokens';
+import { space } from '../../ui/tokens';
 import { SubtaskChecklist } from '../boards/subtask-checklist';
 import { useBoardOnScreen } from './use-board-on-screen';
 
@@ -66,11 +66,9 @@ export function TimerFrame({
 }
 
 function BoardName({ card }: { card: TimerCard }) {
-  const backgroundColor = useProjectColor(card.color);
-
   return (
     <HStack gap="sm" style={styles.boardName}>
-      <View style={[styles.dot, { backgroundColor }]} />
+      <ProjectDot color={card.color} />
       <Text variant="callout" weight="medium" color="textSecondary" numberOfLines={1}>
         {card.boardName}
       </Text>
@@ -81,5 +79,4 @@ function BoardName({ card }: { card: TimerCard }) {
 const styles = StyleSheet.create({
   task: { paddingTop: space.sm },
   boardName: { maxWidth: 200 },
-  dot: { width: 8, height: 8, borderRadius: radius.round },
 });

@@ -9,6 +9,7 @@ import { useToday } from '../../data/use-now';
 import { Button } from '../../ui/button';
 import { DaySheet } from '../../ui/day-field';
 import { HStack } from '../../ui/layout';
+import { Shortcuts } from '../../ui/shortcuts';
 import { useStartFocus } from '../timer/use-start-focus';
 import { useDueCardActions } from './use-due-card-actions';
 
@@ -20,10 +21,10 @@ export function BriefCardActions({ card, onNext }: { card: DueCard; onNext: () =
   const [isPostponing, setIsPostponing] = useState(false);
 
   const laterDays = [
-    { label: 'Today', day: today },
-    { label: 'Tomorrow', day: addDays(today, 1) },
-    { label: 'In a week', day: addDays(today, 7) },
-  ].filter(({ day }) => day > card.dueDate);
+    { label: 'Today', value: today },
+    { label: 'Tomorrow', value: addDays(today, 1) },
+    { label: 'In a week', value: addDays(today, 7) },
+  ].filter(({ value }) => value > card.dueDate);
 
   async function goOnAfter(action: Promise<boolean>) {
     if (await action) onNext();
@@ -60,18 +61,7 @@ export function BriefCardActions({ card, onNext }: { card: DueCard; onNext: () =
           onChoose={postponeTo}
           onClose={() => setIsPostponing(false)}
         >
-          <HStack gap="sm" wrap>
-            {laterDays.map(({ label, day }) => (
-              <Button
-                key={label}
-                label={label}
-                variant="neutral"
-                small
-                grow
-                onPress={() => postponeTo(day)}
-              />
-            ))}
-          </HStack>
+          <Shortcuts options={laterDays} onChoose={postponeTo} />
         </DaySheet>
       )}
     </>

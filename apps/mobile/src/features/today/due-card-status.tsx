@@ -8,7 +8,6 @@ import { HStack } from '../../ui/layout';
 import { ProjectLine } from '../../ui/tag';
 import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/tokens';
-import { dueDayName } from '../boards/wording';
 import { useCardTiming } from '../timer/use-card-timing';
 
 /** The card's board, and the one thing that is most worth knowing about the card today. */
@@ -36,7 +35,7 @@ function useStatus(card: DueCard): { text: string; color?: ColorName } {
 
   if (timing.count > 0) return { text: 'Timing now', color: 'accent' };
   if (card.dueDate < today) {
-    return { text: `Due ${dueDayName(card.dueDate, today, format)}`, color: 'danger' };
+    return { text: `Due ${format.dayNear(card.dueDate, today)}`, color: 'danger' };
   }
   if (totalSec === undefined) return { text: '' };
   return { text: totalSec > 0 ? `${formatDuration(totalSec)} tracked` : 'Not started' };

@@ -1,5 +1,5 @@
 import { profile } from '@focus/client';
-import { clockTimeOf, MINUTE_MS } from '@focus/domain';
+import { clockTimeOf, firstName, MINUTE_MS } from '@focus/domain';
 import { StyleSheet } from 'react-native';
 
 import { useFormat } from '../../data/use-format';
@@ -8,7 +8,6 @@ import { useQuery } from '../../data/use-query';
 import { VStack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
-import { firstName } from '../boards/wording';
 
 export function Greeting({ cardCount }: { cardCount: number }) {
   const time = clockTimeOf(useNow(MINUTE_MS), useTimeZone());

@@ -1,4 +1,4 @@
-import type { TriggerCondition } from '@focus/domain';
+import { counted, type TriggerCondition } from '@focus/domain';
 
 import { createFormat } from '../../data/use-format';
 import type { Locale } from '../../platform/locale';
@@ -7,14 +7,12 @@ import { describeWeekdays } from './weekdays';
 /** A trigger's name in the list and in its prompt. It holds the threshold, and never a reading. */
 export function describeCondition(condition: TriggerCondition, locale: Locale): string {
   const number = (value: number) => value.toLocaleString(locale.tag);
-  const counted = (value: number, noun: string) =>
-    `${number(value)} ${noun}${value === 1 ? '' : 's'}`;
 
   switch (condition.type) {
     case 'wake':
       return 'When I wake up';
     case 'sleepGoal':
-      return `${counted(condition.sleepHours, 'hour')} slept`;
+      return `${counted(condition.sleepHours, 'hour', locale.tag)} slept`;
     case 'stepsGoal':
       return `${number(condition.steps)} steps reached`;
     case 'distanceGoal':
@@ -32,7 +30,7 @@ export function describeCondition(condition: TriggerCondition, locale: Locale): 
     case 'restingHrHigh':
       return 'Resting rate is high';
     case 'mindful':
-      return counted(condition.mindfulMin, 'mindful minute');
+      return counted(condition.mindfulMin, 'mindful minute', locale.tag);
     case 'timeOfDay': {
       const time = createFormat(locale, 'UTC').time(`1970-01-01T${condition.time}:00.000Z`);
       return `${describeWeekdays(condition.weekdays, locale)} at ${time}`;

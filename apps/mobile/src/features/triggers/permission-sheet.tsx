@@ -5,12 +5,12 @@ import PencilOff from 'lucide-react-native/icons/pencil-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { useBusyAction } from '../../data/use-action';
+import { useOpenPrivacyPage } from '../../data/use-open-privacy-page';
 import { Button } from '../../ui/button';
 import { RowGroup } from '../../ui/panel';
 import { IconTile, Row } from '../../ui/row';
 import { Sheet } from '../../ui/sheet';
 import { HEALTH_DATA_NAMES } from './health-data-names';
-import { useOpenPrivacyPage } from './use-open-privacy-page';
 
 /** Explains what will be read, and then lets the system ask. */
 export function PermissionSheet({

@@ -1,11 +1,11 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet } from 'react-native';
 
+import { useOpenPrivacyPage } from '../../data/use-open-privacy-page';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { space, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useOpenPrivacyPage } from './use-open-privacy-page';
 
 export function PrivacyNote() {
   const openPrivacyPage = useOpenPrivacyPage();

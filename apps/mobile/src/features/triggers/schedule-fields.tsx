@@ -4,6 +4,7 @@ import {
   TriggerTime,
   TriggerWeekdays,
   TypedTime,
+  withItem,
 } from '@focus/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -66,7 +67,6 @@ export function WeekdaysField({ control }: { control: TriggerControl }) {
       <HStack spread wrap role="group" aria-label="Days" style={styles.week}>
         {weekdaysIn(locale).map(({ weekday, name, shortName }) => {
           const isChosen = chosen.includes(weekday);
-          const toggled = isChosen ? chosen.filter((day) => day !== weekday) : [...chosen, weekday];
 
           return (
             <Touchable
@@ -74,7 +74,7 @@ export function WeekdaysField({ control }: { control: TriggerControl }) {
               role="checkbox"
               aria-label={name}
               aria-checked={isChosen}
-              onPress={() => onChange(toggled)}
+              onPress={() => onChange(withItem(chosen, weekday, !isChosen))}
               style={[styles.day, isChosen && styles.chosenDay]}
             >
               <Text

@@ -1,10 +1,11 @@
 import {
   checkHealthTriggers,
+  type Device,
   healthStatus,
   isAffected,
   isHealthTrigger,
   triggerList,
-  type Device,
+  tryToSync,
 } from '@focus/client';
 
 import type { Adapters } from '../../platform/adapters';
@@ -54,16 +55,13 @@ export function watchTriggers(device: Device, { triggers, timer, locale }: Adapt
   ];
   catchUp();
 
-  // Sync handles its own failures, and the check is as good without it.
-  const tryToSync = () => Promise.allSettled([device.sync.now()]);
-
   return {
     /** Hears first what other devices have changed or fired, and tells them afterwards. */
     async checkInBackground() {
-      await tryToSync();
+      await tryToSync(device);
       catchUp();
       await lastTurn;
-      await tryToSync();
+      await tryToSync(device);
     },
     async stop() {
       for (const unsubscribe of subscriptions) unsubscribe();

@@ -1,3 +1,5 @@
+import { tryToSync } from '@focus/client';
+
 import type { LaunchedApp, Service } from '../../data/app-context';
 import { keepWidgetDrawn } from './keep-widget-drawn';
 import { renderWidgetSetup } from './widget-setup';
@@ -23,7 +25,7 @@ export function startWidgetService(app: LaunchedApp): Service {
     if (!account || account.isExpired) return;
 
     // The process may end after this. If sync fails, the tick waits in the outbox.
-    await Promise.allSettled([device.sync.now()]);
+    await tryToSync(device);
     await drawn.whenDrawn();
   }
 

@@ -1,11 +1,10 @@
 import type { DueCard, ResultOf, widgetCards } from '@focus/client';
-import { addDays, instantAt, rangePresets, type Day, type DayRange } from '@focus/domain';
+import { addDays, counted, type Day, type DayRange, instantAt, rangePresets } from '@focus/domain';
 
 import { createFormat } from '../../data/use-format';
 import type { Locale } from '../../platform/locale';
 import type { Tint, WidgetPage } from '../../platform/widget/types';
 import { projectColorIn } from '../../ui/tokens';
-import { counted } from '../boards/wording';
 
 /** Android draws each row as a picture, and limits the memory that a widget's pictures take. */
 const MOST_CARDS = 20;

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { Banner } from '../../ui/banner';
 import { Screen } from '../../ui/screen';
-import { useHasWidget } from './widget-link';
+import { useHasWidget } from './use-has-widget';
 import { WidgetProjects } from './widget-projects';
 
 const HOW_TO_ADD = Platform.select({

@@ -1,10 +1,11 @@
 import {
+  counted,
   daysBetween,
+  type InvoiceLine,
+  type InvoiceParty,
   isFixedAmount,
   periodOf,
   printedTaxReason,
-  type InvoiceLine,
-  type InvoiceParty,
 } from '@focus/domain';
 
 import type { InvoiceFacts } from '../invoice-facts.ts';
@@ -83,7 +84,7 @@ function printedLine(line: InvoiceLine, spell: Spelling, hoursUnit: string) {
 function termsOf({ issueDate, dueDate }: NumberedFacts): string {
   const days = daysBetween(issueDate, dueDate);
   if (days <= 0) return 'Payment is due on receipt.';
-  return `Payment is due within ${days === 1 ? '1 day' : `${days} days`}.`;
+  return `Payment is due within ${counted(days, 'day')}.`;
 }
 
 function linesOf(text: string): string[] {

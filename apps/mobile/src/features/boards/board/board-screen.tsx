@@ -1,4 +1,5 @@
 import { filteredFields, NO_CARD_FILTER } from '@focus/client';
+import { counted } from '@focus/domain';
 import { router, Stack } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -18,7 +19,6 @@ import { space, TOUCH_TARGET } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { useBoardOnScreen } from '../../timer/use-board-on-screen';
 import { WithBoard, type OpenBoard } from '../with-board';
-import { counted } from '../wording';
 import { FilterSheet } from './filter-sheet';
 import { Kanban } from './kanban';
 import { Shelves } from './shelves';

@@ -1,5 +1,5 @@
 import type { CardFace } from '@focus/client';
-import { daysBetween, formatDuration, type Day } from '@focus/domain';
+import { counted, type Day, daysBetween, formatDuration } from '@focus/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Circle from 'lucide-react-native/icons/circle';
 import Clock from 'lucide-react-native/icons/clock';
@@ -16,7 +16,6 @@ import { Text } from '../../../ui/text';
 import { useColors } from '../../../ui/theme';
 import { space, type ColorName } from '../../../ui/tokens';
 import { PriorityFlag, priorityOf } from '../priorities';
-import { counted, dueDayName } from '../wording';
 import { useBoardContext } from './board-context';
 
 const ICON_SIZE = 14;
@@ -45,7 +44,7 @@ function Due({ dueDate, isDone }: { dueDate: Day; isDone?: boolean }) {
   const color = isOverdue ? 'danger' : 'textSecondary';
   const text = isOverdue
     ? `${counted(daysBetween(dueDate, today), 'day')} overdue`
-    : dueDayName(dueDate, today, format);
+    : format.dayName(dueDate, today);
 
   return (
     <Fact text={text} color={color}>

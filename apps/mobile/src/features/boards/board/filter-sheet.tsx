@@ -1,11 +1,12 @@
 import { boardMembers, boardTags, NO_CARD_FILTER, type CardFilter } from '@focus/client';
+import { withItem } from '@focus/domain';
 
 import { useQuery } from '../../../data/use-query';
 import { Button } from '../../../ui/button';
 import { HStack } from '../../../ui/layout';
 import { Section } from '../../../ui/panel';
 import { Sheet } from '../../../ui/sheet';
-import { CheckChip, withItem } from '../chip';
+import { CheckChip } from '../chip';
 import { PRIORITIES } from '../priorities';
 
 export function FilterSheet({

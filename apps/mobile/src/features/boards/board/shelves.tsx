@@ -1,5 +1,5 @@
 import { dueCardCount } from '@focus/client';
-import { shelvesOn, type Board, type Shelf } from '@focus/domain';
+import { type Board, counted, type Shelf, shelvesOn } from '@focus/domain';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,7 +8,6 @@ import { useQuery } from '../../../data/use-query';
 import { Tag } from '../../../ui/tag';
 import { space } from '../../../ui/tokens';
 import { ButtonChip } from '../chip';
-import { counted } from '../wording';
 import { ShelfSheet } from './shelf-sheet';
 
 export function Shelves({ board }: { board: Board }) {

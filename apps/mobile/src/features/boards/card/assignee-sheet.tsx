@@ -1,5 +1,5 @@
 import { editCardList } from '@focus/client';
-import type { Card, Member } from '@focus/domain';
+import { type Card, type Member, withItem } from '@focus/domain';
 
 import { useAction } from '../../../data/use-action';
 import { Avatar } from '../../../ui/avatar';
@@ -9,7 +9,6 @@ import { RowGroup } from '../../../ui/panel';
 import { Row } from '../../../ui/row';
 import { Sheet } from '../../../ui/sheet';
 import { Touchable } from '../../../ui/touchable';
-import { withItem } from '../chip';
 
 export function AssigneeSheet({
   card,

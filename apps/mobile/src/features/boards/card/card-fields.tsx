@@ -1,5 +1,5 @@
 import { boardMembers, editCard } from '@focus/client';
-import type { Card } from '@focus/domain';
+import { type Card, firstName } from '@focus/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
 
@@ -15,7 +15,6 @@ import { Icon } from '../../../ui/icon';
 import { Tag } from '../../../ui/tag';
 import { Text } from '../../../ui/text';
 import { PRIORITIES, PriorityFlag, priorityOf } from '../priorities';
-import { dueDayName, firstName } from '../wording';
 import { AssigneeSheet } from './assignee-sheet';
 import { DueSheet } from './due-sheet';
 import { TagSheet } from './tag-sheet';
@@ -37,7 +36,7 @@ export function CardFields({ card }: { card: Card }) {
 
   const close = () => setSheet(undefined);
   const priority = priorityOf(card.priority).label;
-  const due = card.dueDate ? dueDayName(card.dueDate, today, format) : 'No date';
+  const due = card.dueDate ? format.dayName(card.dueDate, today) : 'No date';
   const assignees = members.filter((member) => card.assigneeIds.includes(member.userId));
   const names = assignees.map((one) =>
     one.userId === userId ? 'You' : firstName(one.displayName),

@@ -1,5 +1,5 @@
 import { boardTags, editCardList } from '@focus/client';
-import { CardTags, problemWith, withTag, type Card } from '@focus/domain';
+import { type Card, CardTags, problemWith, withItem, withTag } from '@focus/domain';
 import { useState } from 'react';
 
 import { useAction } from '../../../data/use-action';
@@ -9,7 +9,7 @@ import { FormSheet } from '../../../ui/discard-guard';
 import { HStack } from '../../../ui/layout';
 import { TextField } from '../../../ui/text-field';
 import { KEEPS_KEYBOARD } from '../bare-input';
-import { CheckChip, withItem } from '../chip';
+import { CheckChip } from '../chip';
 
 const MOST_SUGGESTED = 12;
 

@@ -1,4 +1,5 @@
 import { boardProgress, type ListedBoard } from '@focus/client';
+import { counted } from '@focus/domain';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
@@ -10,7 +11,6 @@ import { makeStyles, useProjectColor } from '../../../ui/theme';
 import { radius, space } from '../../../ui/tokens';
 import { Touchable } from '../../../ui/touchable';
 import { ROLE_LABELS } from '../../members/roles';
-import { counted } from '../wording';
 
 export function BoardRow({ board }: { board: ListedBoard }) {
   const styles = useStyles();

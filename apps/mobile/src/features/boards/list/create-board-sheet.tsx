@@ -10,8 +10,8 @@ import { useQuery } from '../../../data/use-query';
 import { Button } from '../../../ui/button';
 import { FormSheet } from '../../../ui/discard-guard';
 import { SelectField } from '../../../ui/select-field';
-import { ProjectDot } from '../../../ui/tag';
 import { FormTextField } from '../../../ui/text-field';
+import { projectChoice } from '../../billing/project-field';
 import { useChosenWorkspace, WorkspaceField } from '../../billing/workspace-field';
 
 const NewBoard = Board.pick('name');
@@ -23,12 +23,7 @@ export function CreateBoardSheet({ onClose }: { onClose: () => void }) {
   const workspace = useChosenWorkspace(home.workspaceId);
   const projects = (useQuery(projectList()) ?? [])
     .filter((project) => project.workspaceId === workspace?.id && !project.archivedAt)
-    .map(({ id, name, clientName, color }) => ({
-      value: id,
-      label: name,
-      detail: clientName ?? undefined,
-      leading: <ProjectDot color={color} />,
-    }));
+    .map(projectChoice);
 
   const create = useBusyAction(async (device, board: typeof NewBoard.infer) => {
     const boardId = await createBoard(device, { ...board, ...home });

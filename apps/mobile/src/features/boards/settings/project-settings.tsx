@@ -1,16 +1,16 @@
-import { editBoard, moveUnbilledTime, ownedWorkspaces, unbilledBoardTime } from '@focus/client';
+import { editBoard, moveUnbilledTime, unbilledBoardTime } from '@focus/client';
 import { formatDuration } from '@focus/domain';
 import { useState } from 'react';
 
 import { useAction, useBusyAction } from '../../../data/use-action';
-import { useQuery } from '../../../data/use-query';
+import { useIsOwner } from '../../../data/use-is-owner';
 import { ConfirmSheet } from '../../../ui/confirm-sheet';
 import { ProjectClientField } from '../../billing/project-client-field';
 import { ProjectField } from '../../billing/project-field';
 import type { OpenBoard } from '../with-board';
 
 export function ProjectSettings({ board, isAdmin }: OpenBoard) {
-  const isOwner = useQuery(ownedWorkspaces())?.some(({ id }) => id === board.workspaceId);
+  const isOwner = useIsOwner(board.workspaceId);
   const [offer, setOffer] = useState<{ projectId: string; totalSec: number }>();
 
   const setProject = useAction(async (device, projectId: string) => {

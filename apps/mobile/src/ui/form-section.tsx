@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { VStack } from '../../ui/layout';
-import { Divider } from '../../ui/panel';
-import { Text } from '../../ui/text';
-import { space } from '../../ui/tokens';
+import { VStack } from './layout';
+import { Divider } from './panel';
+import { Text } from './text';
+import { space } from './tokens';
 
 /** A titled group of fields in a long form. */
 export function FormSection({ title, children }: { title: string; children: ReactNode }) {

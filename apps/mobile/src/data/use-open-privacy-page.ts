@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { useAction } from '../../data/use-action';
+import { useAction } from './use-action';
 
 export function useOpenPrivacyPage() {
   return useAction((device) => Linking.openURL(`${device.adapters.apiUrl}/privacy`));

@@ -1,4 +1,5 @@
 import type { Device } from '../device.ts';
+import { tryToSync } from './try-to-sync.ts';
 
 /** Has the server decide something about a team, and brings the result to this device. */
 export async function sendCommand(device: Device, path: string, body: object): Promise<void> {
@@ -7,5 +8,5 @@ export async function sendCommand(device: Device, path: string, body: object): P
   await device.api.call({ path, body });
 
   // The command has worked even if this pull fails, and sync tries again by itself.
-  await Promise.allSettled([device.sync.now()]);
+  await tryToSync(device);
 }

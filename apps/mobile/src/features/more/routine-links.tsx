@@ -1,14 +1,15 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Target from 'lucide-react-native/icons/target';
 import Zap from 'lucide-react-native/icons/zap';
 
+import { useOpenPrivacyPage } from '../../data/use-open-privacy-page';
 import { Icon } from '../../ui/icon';
 import { RowGroup, Section } from '../../ui/panel';
 import { LinkRow } from '../../ui/row';
-import { MoreLink } from '../more/more-link';
-import { useHasWidget, WidgetLink } from '../widget/widget-link';
-import { useHealthStore } from './use-health-store';
-import { useOpenPrivacyPage } from './use-open-privacy-page';
+import { useHealthStore } from '../triggers/use-health-store';
+import { useHasWidget } from '../widget/use-has-widget';
+import { MoreLink } from './more-link';
 
 export function RoutineLinks() {
   const health = useHealthStore();
@@ -20,7 +21,7 @@ export function RoutineLinks() {
       <RowGroup>
         <MoreLink title="Triggers" icon={Zap} href="/more/triggers" />
         {health && <MoreLink title="Health goals" icon={Target} href="/more/health-goals" />}
-        {hasWidget && <WidgetLink />}
+        {hasWidget && <MoreLink title="Calendar widget" icon={LayoutGrid} href="/more/widget" />}
         <LinkRow
           title="Privacy"
           leading={<Icon glyph={ShieldCheck} color="textSecondary" />}

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 
-import { Button } from '../../ui/button';
-import { ChoiceSheet, type Choice } from '../../ui/choice-sheet';
-import type { FieldProps } from '../../ui/field';
-import { PickerField } from '../../ui/select-field';
+import { Button } from './button';
+import { ChoiceSheet, type Choice } from './choice-sheet';
+import type { FieldProps } from './field';
+import { PickerField } from './select-field';
 
 /** A `SelectField` whose sheet also leads to making a new choice. */
 export function SelectOrAddField<Value extends string | null>({

@@ -1,0 +1,3 @@
+import { useAdapters } from '../../data/app-context';
+
+export const useHasWidget = () => useAdapters().widget.homeScreen !== null;
