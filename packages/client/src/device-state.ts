@@ -16,13 +16,22 @@ export interface Account {
 export interface DeviceState {
   account: Account | null;
   connection: 'connecting' | 'online' | 'offline' | 'updateNeeded';
+  /** How much of what the server has is on the device, as of the last pull. */
+  pulledPercent: number;
+  /** The changes still to go while a queue too long for one request is being sent, and else 0. */
+  backlogCount: number;
 }
 
 export type DeviceStateStore = StoreApi<DeviceState>;
 
 export async function loadDeviceState(store: Store): Promise<DeviceStateStore> {
   const account = (await readValue<Account>(store.db, 'account')) ?? null;
-  return createStore<DeviceState>(() => ({ account, connection: 'connecting' }));
+  return createStore<DeviceState>(() => ({
+    account,
+    connection: 'connecting',
+    pulledPercent: 0,
+    backlogCount: 0,
+  }));
 }
 
 export async function saveAccount(

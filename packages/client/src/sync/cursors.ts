@@ -14,3 +14,11 @@ export function isBehind(cursors: Versions, readable: Versions): boolean {
     Object.keys(cursors).some((scope) => !(scope in readable))
   );
 }
+
+/** By versions, which differ in size, so it moves unevenly. */
+export function percentHeld(cursors: Versions, readable: Versions): number {
+  const total = (versions: Versions) => Object.values(versions).reduce((sum, one) => sum + one, 0);
+  return total(cursors) < total(readable)
+    ? Math.floor((100 * total(cursors)) / total(readable))
+    : 100;
+}

@@ -1,20 +1,23 @@
 import type { PullReply } from '@focus/domain';
 
 import type { Api } from '../api/api.ts';
+import type { DeviceStateStore } from '../device-state.ts';
 import { takeOffWrites } from '../store/overlay.ts';
 import { listOf } from '../store/sqlite.ts';
 import type { Store } from '../store/store.ts';
 import { applyPage, dropScope } from './apply-page.ts';
-import { isBehind, readCursors } from './cursors.ts';
+import { isBehind, percentHeld, readCursors } from './cursors.ts';
 import { noticeRestore, readEpoch } from './epoch.ts';
 
 /** Asks the server once for what is new. Returns true when the device has caught up. */
 export async function pullOnce({
   store,
+  state,
   api,
   signal,
 }: {
   store: Store;
+  state: DeviceStateStore;
   api: Api;
   signal: AbortSignal;
 }) {
@@ -28,7 +31,7 @@ export async function pullOnce({
   });
   if (await noticeRestore(store, { sent: epoch, received: reply.epoch })) return false;
 
-  return store.write(async (tx) => {
+  const held = await store.write(async (tx) => {
     for (const page of reply.pages) await applyPage(tx, page);
 
     // A board that the device has yet to push has no cursor, so it is never dropped.
@@ -42,8 +45,9 @@ export async function pullOnce({
         listOf(Object.keys(reply.versions)),
       ),
     );
-
-    const hasMore = reply.pages.some((page) => page.hasMore);
-    return !hasMore && !isBehind(await readCursors(tx.db), reply.versions);
+    return readCursors(tx.db);
   });
+
+  state.setState({ pulledPercent: percentHeld(held, reply.versions) });
+  return !reply.pages.some((page) => page.hasMore) && !isBehind(held, reply.versions);
 }

@@ -14,6 +14,7 @@ import { takeOffWrites } from '../store/overlay.ts';
 import type { Db } from '../store/schema.ts';
 import type { Store, StoreTransaction } from '../store/store.ts';
 import { noticeRestore, readEpoch } from './epoch.ts';
+import { countChanges } from './refused-changes.ts';
 
 export const KEEP_ACCEPTED_MS = 30 * DAY_MS;
 
@@ -23,12 +24,18 @@ export async function pushOutbox(parts: {
   api: Api;
   signal: AbortSignal;
   onRefused: (reason: string) => void;
+  /** Gets how many changes are left, before each request of a queue that needs several. */
+  onBacklog: (count: number) => void;
 }): Promise<void> {
-  const { store, api, signal, onRefused } = parts;
+  const { store, api, signal, onRefused, onBacklog } = parts;
+  let hasBacklog = false;
 
   for (;;) {
     const batch = await nextBatch(store.db);
     if (batch.length === 0) return;
+
+    hasBacklog ||= batch.length === MAX_CHANGES_PER_PUSH;
+    if (hasBacklog) onBacklog(await countChanges(store.db, 'unsent'));
 
     const changes = batch.map(({ json }): unknown => JSON.parse(json));
     const epoch = await readEpoch(store.db);

@@ -2,24 +2,28 @@ import type { Change } from '@focus/domain';
 
 import type { Device } from '../device.ts';
 import { query } from '../store/query.ts';
-import type { LocalTables } from '../store/schema.ts';
+import type { Db, LocalTables } from '../store/schema.ts';
 
 /** The fields that hold what a person typed, which a refusal must not take from them. */
 const TYPED_FIELD =
   /^(?:name|title|task|description|notes?|address|reference)$|(?:Name|Instructions|Notes)$/;
 
-export const changeCount = (status: LocalTables['outbox']['status']) =>
+type ChangeStatus = LocalTables['outbox']['status'];
+
+export async function countChanges(db: Db, status: ChangeStatus): Promise<number> {
+  const { count } = await db
+    .selectFrom('outbox')
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .where('status', '=', status)
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export const changeCount = (status: ChangeStatus) =>
   query({
     key: ['changeCount', status],
     watch: { outbox: true },
-    async read({ db }) {
-      const { count } = await db
-        .selectFrom('outbox')
-        .select((row) => row.fn.countAll<number>().as('count'))
-        .where('status', '=', status)
-        .executeTakeFirstOrThrow();
-      return count;
-    },
+    read: ({ db }) => countChanges(db, status),
   });
 
 export const refusedChanges = () =>

@@ -92,8 +92,8 @@ export function createSync(parts: {
     await retryReplays();
 
     // Pushing between pages keeps a timer from waiting behind a long download.
-    do await pushOutbox({ store, api, signal, onRefused: refusals.emit });
-    while (!(await pullOnce({ store, api, signal })));
+    do await push(signal);
+    while (!(await pullOnce({ store, state, api, signal })));
 
     const { account } = state.getState();
     if (account && !account.isLoaded) await saveAccount(parts, { ...account, isLoaded: true });
@@ -103,6 +103,15 @@ export function createSync(parts: {
     const accessToken = await api.getAccessToken();
     if (!signal.aborted)
       closeSocket ??= openLiveSocket({ adapters, accessToken, onMessage, onLost });
+  }
+
+  async function push(signal: AbortSignal) {
+    const onBacklog = (backlogCount: number) => state.setState({ backlogCount });
+    try {
+      await pushOutbox({ store, api, signal, onRefused: refusals.emit, onBacklog });
+    } finally {
+      onBacklog(0);
+    }
   }
 
   function onMessage(message: LiveMessage) {
@@ -150,6 +159,7 @@ export function createSync(parts: {
       roundRetry.reset();
       socketRetry.reset();
       await lastTurn;
+      state.setState({ pulledPercent: 0 });
     },
     onRefused: refusals.subscribe,
     onAlert: alerts.subscribe,

@@ -1,17 +1,16 @@
 import { Redirect } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { ActivityIndicator } from 'react-native';
 
 import { useDevice, useDeviceState } from '../../data/app-context';
 import { EmptyState } from '../../ui/empty-state';
-import { useColors } from '../../ui/theme';
+import { ProgressRing } from '../../ui/progress-ring';
 
 /** Stands between signing in and the first complete copy of the person's data. */
 export function FirstSync() {
   const { sync } = useDevice();
   const isOffline = useDeviceState((state) => state.connection === 'offline');
   const isExpired = useDeviceState((state) => state.account?.isExpired);
-  const colors = useColors();
+  const percent = useDeviceState((state) => state.pulledPercent);
 
   if (isExpired) return <Redirect href="/sign-in" />;
 
@@ -28,7 +27,7 @@ export function FirstSync() {
 
   return (
     <EmptyState
-      picture={<ActivityIndicator aria-label="Loading" size="large" color={colors.accent} />}
+      picture={<ProgressRing label="Download" percent={percent} />}
       title="Getting your work"
       message="This happens once on each device."
     />
