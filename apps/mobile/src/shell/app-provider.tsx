@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 
 import { AppContext, type LaunchedApp } from '../data/app-context';
-import { createQueryCache, followDevice } from '../data/use-query';
+import { createQueryCache, followDevice } from '../data/query-cache';
 import { clearFilesOnSignOut } from '../features/accounts/clear-files-on-sign-out';
 import { OpenInOtherTab } from '../features/accounts/open-in-other-tab';
 import { OpeningFailed } from './opening-failed';

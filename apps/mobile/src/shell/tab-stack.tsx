@@ -1,8 +1,10 @@
-import { Stack, useIsFocused } from 'expo-router';
+import { Stack, useIsFocused, useRoute } from 'expo-router';
+import { useNavigationState } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ReadInView } from '../data/in-view';
 import { SyncBadge } from '../features/sync/sync-badge';
 import { TimerBar } from '../features/timer/timer-bar';
 import { ScreenFrame } from '../ui/screen';
@@ -28,10 +30,16 @@ export function TabStack() {
   const [wasVisited, setWasVisited] = useState(isFocused);
   if (isFocused && !wasVisited) setWasVisited(true);
 
+  // Under a pushed screen a tab has no focus, but a swipe back reveals it before it gets that again.
+  const { name } = useRoute();
+  const isSelected = useNavigationState((tabs) => tabs.routes[tabs.index]?.name === name);
+
   return (
     <View aria-hidden={!isFocused} style={{ flex: 1, paddingBottom, backgroundColor }}>
       <ScreenFrame value={FRAME}>
-        {wasVisited && <Stack screenOptions={stackOptions} />}
+        <ReadInView isInView={isSelected}>
+          {wasVisited && <Stack screenOptions={stackOptions} />}
+        </ReadInView>
       </ScreenFrame>
       {isFocused && <TimerBar />}
     </View>
