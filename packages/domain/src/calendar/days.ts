@@ -1,7 +1,8 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 
 import { Day, type, type Instant } from '../fields.ts';
-import { addMs, DAY_MS, MINUTE_MS, msBetween, toInstant } from './instants.ts';
+import { addMs, DAY_MS, msBetween, toInstant } from './instants.ts';
+import { offsetMsAt, steadyOffsetMs } from './zone-offset.ts';
 
 export const MAX_RANGE_DAYS = 366;
 
@@ -22,8 +23,9 @@ export type DayRange = typeof DayRange.infer;
 
 /** What a clock in the time zone reads at that instant, as 2027-03-11T09:00:00. */
 export function wallClockOf(instant: Instant, timeZone: string): string {
-  const offsetMs = tzOffset(timeZone, new Date(instant)) * MINUTE_MS;
-  return addMs(instant, offsetMs).slice(0, 19);
+  const epochMs = Date.parse(instant);
+  const offsetMs = steadyOffsetMs(epochMs, timeZone) ?? offsetMsAt(epochMs, timeZone);
+  return toInstant(epochMs + offsetMs).slice(0, 19);
 }
 
 export function dayOf(instant: Instant, timeZone: string): Day {
@@ -33,6 +35,9 @@ export function dayOf(instant: Instant, timeZone: string): Day {
 /** The instant at which a clock in the time zone reads `time` (09:30 or 09:30:15) on that day. */
 export function instantAt(day: Day, time: string, timeZone: string): Instant {
   const wall = new Date(`${day}T${time}Z`);
+  const offsetMs = steadyOffsetMs(wall.getTime(), timeZone);
+  if (offsetMs !== undefined) return toInstant(wall.getTime() - offsetMs);
+
   const zoned = new TZDate(
     wall.getUTCFullYear(),
     wall.getUTCMonth(),

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { boundsOf, dayOf, DayRange } from '../../src/index.ts';
+import { boundsOf, dayOf, DayRange, instantAt, wallClockOf } from '../../src/index.ts';
 
 test('an instant belongs to the day that the time zone has then', () => {
   expect(dayOf('2026-03-09T06:30:00.000Z', 'America/Los_Angeles')).toBe('2026-03-08');
@@ -17,6 +17,17 @@ test('a day whose midnight is skipped starts at its first hour', () => {
   expect(boundsOf({ from: '2026-09-06', to: '2026-09-06' }, 'America/Santiago').start).toBe(
     '2026-09-06T04:00:00.000Z',
   );
+});
+
+test.each([
+  ['Europe/Berlin', '2027-03-28T00:59:59.000Z', '2027-03-28T01:59:59'],
+  ['Europe/Berlin', '2027-03-28T01:00:00.000Z', '2027-03-28T03:00:00'],
+  ['Pacific/Auckland', '2027-09-25T13:30:00.000Z', '2027-09-26T01:30:00'],
+  ['America/Nuuk', '2027-03-28T01:30:00.000Z', '2027-03-28T00:30:00'],
+  ['Asia/Kathmandu', '2027-03-11T20:00:00.000Z', '2027-03-12T01:45:00'],
+])('in %s, %s and the clock reading %s are the same moment', (timeZone, instant, reading) => {
+  expect(wallClockOf(instant, timeZone)).toBe(reading);
+  expect(instantAt(...reading.split('T'), timeZone)).toBe(instant);
 });
 
 test.each([
