@@ -1,5 +1,6 @@
 import {
   addDays,
+  csvLines,
   daysBetween,
   earlierOf,
   TIMESHEET_CSV_HEADER,
@@ -21,20 +22,20 @@ export async function exportTimesheet(
 ) {
   const { range, timeZone } = filter;
   const daysUpTo = (day: string) => daysBetween(range.from, day) + 1;
-  const rows: string[][] = [];
+  let content = writeCsv(TIMESHEET_CSV_HEADER, []);
 
   for (let from = range.from; from <= range.to; from = addDays(from, 7)) {
     const to = earlierOf(addDays(from, 6), range.to);
     const entries = await readExported(device.store.db, { ...filter, range: { from, to } });
 
-    for (const entry of entries) rows.push(timesheetCsvRow(entry, timeZone));
+    content += csvLines(entries.map((entry) => timesheetCsvRow(entry, timeZone)));
     onProgress?.(Math.floor((100 * daysUpTo(to)) / daysUpTo(range.to)));
   }
 
   return {
     name: `timesheet-${range.from}-to-${range.to}.csv`,
     mimeType: 'text/csv',
-    content: writeCsv(TIMESHEET_CSV_HEADER, rows),
+    content,
   };
 }
 
