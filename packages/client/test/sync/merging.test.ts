@@ -28,6 +28,18 @@ test('a rename and a stale priority change both survive', async () => {
   expect(await web.read(cardById(cardId))).toMatchObject({ title: 'Renamed', priority: 3 });
 });
 
+test("the server's echo of an edit makes no query run again", async () => {
+  const { phone, cardId } = await twoDevicesWithCard();
+  await goOffline(phone);
+  await editCard(phone, cardId, { title: 'Renamed', tags: ['design'] });
+  const rewritten = [];
+  phone.store.onWritten(({ rows }) => rewritten.push(...rows));
+
+  await goOnline(phone);
+
+  expect(rewritten).toEqual([]);
+});
+
 test('tags added on two devices both survive', async () => {
   const { phone, web, cardId } = await twoDevicesWithCard();
   await goOffline(phone);
