@@ -1,7 +1,8 @@
 import type { Rows, TableName } from '@focus/domain';
+import { sql } from 'kysely';
 
 import { setServerRows } from './overlay.ts';
-import { findRows, type RowsById } from './rows.ts';
+import type { RowsById } from './rows.ts';
 import { listOf } from './sqlite.ts';
 import type { StoreTransaction } from './store.ts';
 
@@ -21,10 +22,18 @@ export async function setGuesses<Table extends TableName>(
     .execute();
   const next: RowsById = new Map(earlier.map(({ rowId }) => [rowId, undefined]));
 
-  for (const row of rows) {
-    if (!next.has(row.id) && (await isKnown(tx, table, row.id))) continue;
-    next.set(row.id, row);
-    await tx.db.insertInto('guesses').values({ table, rowId: row.id }).execute();
+  const knownIds = await knownAmong(
+    tx,
+    table,
+    rows.map(({ id }) => id).filter((id) => !next.has(id)),
+  );
+  const guessed = rows.filter(({ id }) => !knownIds.has(id));
+  for (const row of guessed) next.set(row.id, row);
+
+  if (guessed.length > 0) {
+    await sql`
+      insert into guesses select ${table}, value from ${listOf(guessed.map(({ id }) => id))}
+    `.execute(tx.db);
   }
   await setServerRows(tx, table, next);
 }
@@ -39,17 +48,13 @@ export async function forgetGuesses(tx: StoreTransaction, table: TableName, ids:
 }
 
 /** A row whose deletion is pending is not shown, but its server copy is still kept. */
-async function isKnown(
-  { db }: StoreTransaction,
-  table: TableName,
-  rowId: string,
-): Promise<boolean> {
-  const shown = await findRows(db, table, [rowId]);
-  const kept = await db
-    .selectFrom('server_rows')
-    .select('rowId')
-    .where((where) => where.and({ table, rowId }))
-    .where('json', 'is not', null)
-    .execute();
-  return shown.length + kept.length > 0;
+async function knownAmong({ db }: StoreTransaction, table: TableName, ids: string[]) {
+  if (ids.length === 0) return new Set();
+
+  const { rows } = await sql<{ id: string }>`
+    select id from ${sql.table(table)} where id in ${listOf(ids)}
+    union select rowId from server_rows
+    where "table" = ${table} and rowId in ${listOf(ids)} and json is not null
+  `.execute(db);
+  return new Set(rows.map(({ id }) => id));
 }

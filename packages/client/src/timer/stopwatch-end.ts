@@ -3,8 +3,8 @@ import { STOPWATCH_LIMIT_SEC, stopwatchSecUntil, type Instant } from '@focus/dom
 import type { Device } from '../device.ts';
 import { create, update } from '../store/edits.ts';
 import { query, rowsWhere } from '../store/query.ts';
-import { requireRow } from '../store/rows.ts';
-import { logOf } from './run-logs.ts';
+import { rowIsGone } from '../store/rows.ts';
+import { findRunLog } from './run-logs.ts';
 
 /** A stopwatch that reached its limit, and whose length nobody has settled since. */
 export const overrunStopwatch = () =>
@@ -22,7 +22,7 @@ export const overrunStopwatch = () =>
         .leftJoin('run_actions as ends', (join) =>
           join.onRef('ends.runId', '=', 'runs.id').on('ends.kind', '=', 'end'),
         )
-        .selectAll('runs')
+        .select('runs.id')
         .where('runs.mode', '=', 'stopwatch')
         .where('sessions.durationSec', '=', STOPWATCH_LIMIT_SEC)
         .where('sessions.isEdited', '=', false)
@@ -31,13 +31,15 @@ export const overrunStopwatch = () =>
         .orderBy('runs.startedAt', 'desc')
         .limit(1)
         .executeTakeFirst();
-      return run ? logOf(db, run) : null;
+      return run ? findRunLog(db, run.id) : null;
     },
   });
 
 export async function endStopwatch(device: Device, runId: string, at: Instant): Promise<void> {
   await device.change('End stopwatch', async ({ db, userId }) => {
-    const log = await logOf(db, await requireRow(db, 'runs', runId));
+    const log = await findRunLog(db, runId);
+    if (!log) throw rowIsGone();
+
     const durationSec = stopwatchSecUntil(log, at, device.now());
 
     return [
