@@ -1,7 +1,7 @@
 import { isCardDone, type DayRange } from '@focus/domain';
 
 import { query, rowsWhere, type Reader, type Watch } from '../store/query.ts';
-import { boardById, boardColumns } from './board-queries.ts';
+import { readBoardOutlines } from './board-outlines.ts';
 import { cardsOnBoard, type CardSelection } from './card-filter.ts';
 import { isDueIn } from './due-cards.ts';
 import { cardFields } from './watch-cards.ts';
@@ -39,8 +39,7 @@ const watchDoneColumn = (boardId: string): Watch => ({
 });
 
 async function countDone(reader: Reader, boardId: string, cards: CardSelection) {
-  const board = await boardById(boardId).read(reader);
-  const columns = await boardColumns(boardId).read(reader);
+  const [board] = await readBoardOutlines(reader.db, [boardId]);
   const groups = await cards
     .select((row) => ['columnId', row.fn.countAll<number>().as('count')])
     .groupBy('columnId')
@@ -49,6 +48,6 @@ async function countDone(reader: Reader, boardId: string, cards: CardSelection) 
   const total = (some: typeof groups) => some.reduce((sum, { count }) => sum + count, 0);
   return {
     cardCount: total(groups),
-    doneCount: total(groups.filter((group) => board && isCardDone(group, board, columns))),
+    doneCount: total(groups.filter((group) => board && isCardDone(group, board, board.columns))),
   };
 }

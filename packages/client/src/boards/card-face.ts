@@ -4,14 +4,12 @@ import { sql } from 'kysely';
 import { query, rowsWhere } from '../store/query.ts';
 import type { Db } from '../store/schema.ts';
 import { listOf } from '../store/sqlite.ts';
-import { cardTotalSec } from '../time/card-time.ts';
+import { cardTotalSec, totalSecOn } from '../time/card-time.ts';
 
 export type CardFace = Pick<
   Card,
   'id' | 'title' | 'priority' | 'dueDate' | 'tags' | 'assigneeIds'
 > & { subtaskCount: number; tickedCount: number; totalSec: number };
-
-type FaceRow = CardFace & { totalHereSec: number };
 
 /** What a card shows on the board. */
 export const cardFace = (cardId: string) =>
@@ -22,20 +20,16 @@ export const cardFace = (cardId: string) =>
       subtasks: rowsWhere((subtask) => subtask.cardId === cardId),
       ...cardTotalSec(cardId).watch,
     },
-    async read(reader): Promise<CardFace | null> {
-      const row = (await readWithOthers(reader.db, cardId)).find(({ id }) => id === cardId);
-      if (!row) return null;
-
-      const { totalHereSec, ...face } = row;
-      if (totalHereSec === face.totalSec) return face;
-      return { ...face, totalSec: await cardTotalSec(cardId).read(reader) };
+    async read({ db }) {
+      const faces = await readWithOthers(db, cardId);
+      return faces.find(({ id }) => id === cardId) ?? null;
     },
   });
 
-const openBatches = new WeakMap<Db, { ids: string[]; rows: Promise<FaceRow[]> }>();
+const openBatches = new WeakMap<Db, { ids: string[]; rows: Promise<CardFace[]> }>();
 
 /** Cards that mount together are read in one statement, so they also appear together. */
-function readWithOthers(db: Db, cardId: string): Promise<FaceRow[]> {
+function readWithOthers(db: Db, cardId: string): Promise<CardFace[]> {
   const open = openBatches.get(db);
   if (open) {
     open.ids.push(cardId);
@@ -51,13 +45,12 @@ function readWithOthers(db: Db, cardId: string): Promise<FaceRow[]> {
   return rows;
 }
 
-async function readFaces(db: Db, ids: string[]): Promise<FaceRow[]> {
-  const { rows } = await sql<FaceRow>`
+async function readFaces(db: Db, ids: string[]): Promise<CardFace[]> {
+  const { rows } = await sql<CardFace>`
     select id, title, priority, dueDate, tags, assigneeIds,
       (select count(*) from subtasks where cardId = cards.id) as subtaskCount,
       (select count(doneAt) from subtasks where cardId = cards.id) as tickedCount,
-      (select total(totalSec) from card_totals where id = cards.id) as totalSec,
-      (select total(durationSec) from sessions where cardId = cards.id) as totalHereSec
+      ${totalSecOn(sql.ref('cards.id'))} as totalSec
     from cards where id in ${listOf(ids)}
   `.execute(db);
   return rows;

@@ -3,6 +3,7 @@ import type { NotNull } from 'kysely';
 
 import { query, type ResultOf } from '../store/query.ts';
 import { listOf } from '../store/sqlite.ts';
+import { readBoardOutlines } from './board-outlines.ts';
 import { myBoardIds } from './board-queries.ts';
 import { cardFields } from './watch-cards.ts';
 
@@ -37,19 +38,9 @@ export const dueCards = ({ from, to, boardId, withDone }: DueWindow & { withDone
       ),
     },
     async read({ db, userId }) {
-      const boards = await db
-        .selectFrom('boards')
-        .select(['id', 'doneColumnId'])
-        .where('id', 'in', boardId ? [boardId] : myBoardIds({ db, userId }))
-        .execute();
-      const columns = await db
-        .selectFrom('columns')
-        .select(['id', 'boardId'])
-        .orderBy('position')
-        .orderBy('id')
-        .execute();
-      const columnsOf = (id: string) => columns.filter((column) => column.boardId === id);
-      const doneIds = boards.flatMap((board) => doneColumnOf(board, columnsOf(board.id))?.id ?? []);
+      const boards = await readBoardOutlines(db, boardId ? [boardId] : myBoardIds({ db, userId }));
+      const columnsByBoard = new Map(boards.map(({ id, columns }) => [id, columns]));
+      const doneIds = boards.flatMap((board) => doneColumnOf(board, board.columns)?.id ?? []);
 
       const cards = await db
         .selectFrom('cards')
@@ -73,7 +64,7 @@ export const dueCards = ({ from, to, boardId, withDone }: DueWindow & { withDone
       return cards
         .map(({ doneColumnId, ...card }) => ({
           ...card,
-          isDone: isCardDone(card, { doneColumnId }, columnsOf(card.boardId)),
+          isDone: isCardDone(card, { doneColumnId }, columnsByBoard.get(card.boardId) ?? []),
         }))
         .filter((card) => withDone || !card.isDone);
     },

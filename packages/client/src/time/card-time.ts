@@ -1,11 +1,19 @@
+import { sql, type Expression } from 'kysely';
+
 import { query, rowsWhere } from '../store/query.ts';
-import { findRow } from '../store/rows.ts';
 import type { Db } from '../store/schema.ts';
 import { ENTRY_WATCH, readEntries, readEntryDays } from './entry-days.ts';
 import { sessionCount, totalSec } from './session-columns.ts';
 
 const sessionsOn = (db: Db, cardId: string) =>
   db.selectFrom('sessions').where('cardId', '=', cardId);
+
+/** An owner's device holds every session, so its own sum is right even offline. */
+export const totalSecOn = (cardId: Expression<string>) => sql<number>`max(
+  (select total(durationSec) from sessions where cardId = ${cardId}),
+  (select total(totalSec) from card_totals join boards on boards.id = card_totals.boardId
+    where card_totals.id = ${cardId} and workspaceId not in (select id from workspaces))
+)`;
 
 /** Everyone's time on a card. */
 export const cardTotalSec = (cardId: string) =>
@@ -17,13 +25,10 @@ export const cardTotalSec = (cardId: string) =>
       workspaces: true,
     },
     async read({ db }) {
-      const here = await sessionsOn(db, cardId).select(totalSec).executeTakeFirstOrThrow();
-      const fromServer = await findRow(db, 'card_totals', cardId);
-      const board = fromServer && (await findRow(db, 'boards', fromServer.boardId));
-
-      // An owner's device holds every session, so its own sum is right even offline.
-      if (!board || (await findRow(db, 'workspaces', board.workspaceId))) return here.totalSec;
-      return Math.max(here.totalSec, fromServer.totalSec);
+      const { rows } = await sql<{
+        totalSec: number;
+      }>`select ${totalSecOn(sql.val(cardId))} as totalSec`.execute(db);
+      return rows[0]?.totalSec ?? 0;
     },
   });
 

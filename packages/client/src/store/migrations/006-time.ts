@@ -20,7 +20,7 @@ export const time = [
   // It holds all that a timesheet's totals and the search for overlaps read.
   `create index sessions_by_start on sessions (start, userId, projectId, durationSec, isBillable)`,
   `create index sessions_by_duration on sessions (durationSec)`,
-  `create index sessions_by_card on sessions (cardId) where cardId is not null`,
+  `create index sessions_by_card on sessions (cardId, start, durationSec) where cardId is not null`,
 
   `create table people (
     id text primary key not null,
