@@ -24,8 +24,9 @@ export function rangeOfPages({ today, dayCount }: WidgetCalendar): DayRange {
 
 export function pagesOf(due: ResultOf<typeof widgetCards>, calendar: WidgetCalendar): WidgetPage[] {
   const projects = counted(due.projectCount, 'project');
+  const readDay = createDayReader(due.cards, calendar);
   const dayPages = daysFrom(calendar.today, calendar.dayCount).map((day) => ({
-    ...pageOf(day, due.cards, calendar),
+    ...pageOf(day, readDay, calendar),
     projects,
   }));
 
@@ -47,13 +48,36 @@ export function messagePage(message: string, { today, timeZone }: WidgetCalendar
   };
 }
 
-function pageOf(day: Day, cards: DueCard[], { timeZone, locale }: WidgetCalendar) {
-  const format = createFormat(locale, timeZone);
-  const cardsOn = (dueDate: Day, isDone: boolean) =>
-    cards.filter((card) => card.dueDate === dueDate && card.isDone === isDone);
+type DayReader = ReturnType<typeof createDayReader>;
 
-  const open = cardsOn(day, false);
-  const shown = [...open, ...cardsOn(day, true)].slice(0, MOST_CARDS);
+/** Each day is in the week strip of up to seven pages, and is worked out only once. */
+function createDayReader(cards: DueCard[], { timeZone, locale }: WidgetCalendar) {
+  const format = createFormat(locale, timeZone);
+  const known = new Map<Day, ReturnType<typeof workOut>>();
+
+  function workOut(day: Day) {
+    const due = cards.filter((card) => card.dueDate === day);
+    const open = due.filter((card) => !card.isDone);
+    const inStrip = {
+      day,
+      initial: format.day(day, 'weekdayInitial'),
+      number: String(Number(day.slice(8))),
+      dots: open.slice(0, MOST_DOTS).map(tintOf),
+    };
+    return { open, done: due.filter((card) => card.isDone), inStrip };
+  }
+
+  return (day: Day) => {
+    const found = known.get(day) ?? workOut(day);
+    known.set(day, found);
+    return found;
+  };
+}
+
+function pageOf(day: Day, readDay: DayReader, { timeZone, locale }: WidgetCalendar) {
+  const format = createFormat(locale, timeZone);
+  const { open, done } = readDay(day);
+  const shown = [...open, ...done].slice(0, MOST_CARDS);
   const week = daysFrom(rangePresets(day, locale.firstWeekday).thisWeek.from, 7);
 
   return {
@@ -61,13 +85,7 @@ function pageOf(day: Day, cards: DueCard[], { timeZone, locale }: WidgetCalendar
     weekday: format.day(day, 'weekday'),
     date: format.day(day, 'dayAndMonth'),
     remaining: shown.length > 0 ? `${open.length} left today` : '',
-    week: week.map((weekday) => ({
-      day: weekday,
-      initial: format.day(weekday, 'weekdayInitial'),
-      number: String(Number(weekday.slice(8))),
-      isToday: weekday === day,
-      dots: cardsOn(weekday, false).slice(0, MOST_DOTS).map(tintOf),
-    })),
+    week: week.map((weekday) => ({ ...readDay(weekday).inStrip, isToday: weekday === day })),
     cards: shown.map((card) => ({
       id: card.id,
       title: card.title,
