@@ -36,9 +36,11 @@ export function catchUp(cache: QueryClient): Promise<void> {
 /** Keeps the cache true to the device's database. Returns the function that stops and empties it. */
 export function followDevice(cache: QueryClient, device: Device): () => void {
   const stopFollowingWrites = device.store.onWritten((written) => {
-    const affected: QueryFilters = {
-      predicate: ({ meta }) => isAffected(meta?.watch ?? {}, written),
-    };
+    const queries = cache.getQueryCache().getAll();
+    const outdated = new Set(queries.filter(({ meta }) => isAffected(meta?.watch ?? {}, written)));
+    if (outdated.size === 0) return;
+
+    const affected: QueryFilters = { predicate: (query) => outdated.has(query) };
     // A first read that is under way may have missed the write, and only cancelling restarts it.
     void cache.cancelQueries(affected).then(() => cache.invalidateQueries(affected));
   });
