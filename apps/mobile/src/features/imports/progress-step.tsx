@@ -1,11 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Ring } from '../../ui/ring';
+import { ProgressRing } from '../../ui/progress-ring';
 import { Screen } from '../../ui/screen';
-import { Text } from '../../ui/text';
-import { useColors } from '../../ui/theme';
 
 const TASKS = {
   reading: { title: 'Reading the file', message: 'Nothing is added yet.' },
@@ -24,25 +20,8 @@ export function ProgressStep({
   percent: number | undefined;
   stop: () => void;
 }) {
-  const { accent, fill } = useColors();
   const { title, message } = TASKS[task];
-
-  const ring = (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={title}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.ring}
-    >
-      <Ring size={132} thickness={10} fraction={percent / 100} color={accent} trackColor={fill} />
-      <Text variant="amount" tabular maxFontSizeMultiplier={1.4} style={styles.percent}>
-        {percent}%
-      </Text>
-    </View>
-  );
+  const ring = <ProgressRing label={title} percent={percent} />;
 
   return (
     <Screen title="Import" footer={<Button label="Stop" variant="neutral" onPress={stop} />}>
@@ -50,8 +29,3 @@ export function ProgressStep({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
-  percent: { position: 'absolute' },
-});
