@@ -1,6 +1,7 @@
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { updateRows } from '../sync/rows.ts';
+import { applyLateActions } from '../timer/record-session.ts';
 import { lockAllTime, withLockedInvoice } from './owned-rows.ts';
 import { queuedDeliveries } from './send-invoice.ts';
 
@@ -25,6 +26,7 @@ export function voidInvoice(services: Services, request: { userId: string; invoi
       .execute();
 
     await updateRows(tx, 'sessions', sessions, { invoiceId: null });
+    await applyLateActions(tx, sessions);
     await updateRows(tx, 'invoices', [invoice], { voidedAt: tx.now });
     await updateRows(tx, 'deliveries', await queuedDeliveries(tx.db, invoice.id), {
       state: 'failed',
