@@ -25,8 +25,9 @@ export async function loadCorrectedClock(store: Store, clock: Clock) {
       const leastMs = serverMs - clock.now();
       const mostMs = serverMs - sentAtMs;
       if (offsetMs < leastMs - TOLERANCE_MS || offsetMs > mostMs + TOLERANCE_MS) {
-        offsetMs = Math.round((leastMs + mostMs) / 2);
-        await store.write((tx) => writeValue(tx, 'clockOffsetMs', offsetMs));
+        const measuredMs = Math.round((leastMs + mostMs) / 2);
+        await store.write((tx) => writeValue(tx, 'clockOffsetMs', measuredMs));
+        offsetMs = measuredMs;
       }
       return reply;
     },

@@ -52,10 +52,15 @@ function createDriver(database: SqlDriver): Driver {
     acquireConnection: () => Promise.resolve(connection),
     beginTransaction: () => run('begin immediate'),
     commitTransaction: () => run('commit'),
-    rollbackTransaction: () => run('rollback'),
+    rollbackTransaction: () => run('rollback').catch(ignoreIfRolledBack),
     releaseConnection: nothing,
     destroy: nothing,
   };
+}
+
+/** On a full disk SQLite rolls back by itself, and a second error would hide the first. */
+function ignoreIfRolledBack(error: unknown): void {
+  if (!String(error).includes('no transaction is active')) throw error;
 }
 
 function encode(value: unknown): SqlValue {

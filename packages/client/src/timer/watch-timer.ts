@@ -12,6 +12,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { setGuesses } from '../store/guesses.ts';
 import { isAffected } from '../store/query.ts';
 import type { Store } from '../store/store.ts';
+import { createBackOff } from '../sync/back-off.ts';
 import { latestRunLog, unsettledRunLogs } from './run-logs.ts';
 
 /** The person's latest run, with its state as of its last action or change of phase. */
@@ -36,11 +37,22 @@ export async function watchTimer(parts: {
   const { store, now, reportError } = parts;
   const view = createStore<TimerView | null>(() => null);
   const refreshSoon = () => void refresh().catch(reportError);
+  const retry = createBackOff(refreshSoon);
 
   let nextChange: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
   async function refresh() {
+    try {
+      await catchUp();
+      retry.reset();
+    } catch (error) {
+      if (!isStopped) retry.schedule();
+      throw error;
+    }
+  }
+
+  async function catchUp() {
     const latest = await store.write(async (tx) => {
       const at = now();
       const unsettled = await unsettledRunLogs(tx.db);
@@ -75,6 +87,7 @@ export async function watchTimer(parts: {
     refresh,
     stop() {
       isStopped = true;
+      retry.reset();
       clearTimeout(nextChange);
       unsubscribe();
     },
