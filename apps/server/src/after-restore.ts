@@ -13,7 +13,7 @@ if (!DATABASE_URL) {
 
 const { db } = connect({ config: { DATABASE_URL }, logger: pino() });
 await migrate(db);
-await startNewEpoch(db);
+await startNewEpoch(db, new Date().toISOString());
 await db.destroy();
 
 console.log('Done. Start the server, and devices will send their recent changes again.');

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   createProjectFinder,
+  derivedId,
   PROJECT_COLOR_COUNT,
   projectIdentity,
   type Client,
@@ -10,7 +11,7 @@ import {
 } from '@focus/domain';
 import { sql } from 'kysely';
 
-import { insertRows, updateRows } from '../sync/rows.ts';
+import { findRow, insertRows, updateRows } from '../sync/rows.ts';
 import { archiveIdleClients, findOrAddClient, restoreClientsOf } from './clients.ts';
 import type { ImportContext } from './import-record.ts';
 import { anyOf, recallRows, rememberRows } from './ledger.ts';
@@ -57,7 +58,7 @@ async function addProject(
 ): Promise<string> {
   const { workspaceId } = context;
   const { project: name, isBillable } = terms;
-  const id = randomUUID();
+  const id = await newProjectId(context, terms);
   const client = await findOrAddClient(context, terms, ownCurrency);
 
   await insertRows(context, 'projects', [
@@ -69,6 +70,15 @@ async function addProject(
   await rememberRows(context, 'projects', [{ identity: projectIdentity(terms), id }]);
   if (client?.archivedAt) await restoreClientsOf(context, [id]);
   return id;
+}
+
+/**
+ * Importing again after a restore gives the same id, so time that devices recorded on the project
+ * finds it. Anyone can work that id out and take it first, which must not block the import.
+ */
+async function newProjectId({ db, workspaceId }: ImportContext, terms: ImportedProject) {
+  const id = derivedId('imported project', workspaceId, projectIdentity(terms));
+  return (await findRow(db, 'projects', id)) ? randomUUID() : id;
 }
 
 /** A rate in another currency than the client's is of no use, and the client's needs no copy. */

@@ -13,7 +13,7 @@ export interface LocalTables {
     label: string;
     json: string;
     status: 'unsent' | 'accepted' | 'refused';
-    /** It was accepted once, and has been sent again after a restore. */
+    /** It was made before a restore, so a refusal may not be the server's last word. */
     isReplay: Generated<boolean>;
     answeredAt: Instant | null;
     reason: string | null;

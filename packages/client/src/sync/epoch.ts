@@ -18,10 +18,13 @@ export async function noticeRestore(
 
   await store.write(async (tx) => {
     await writeValue(tx, 'epoch', epochs.received);
+    if (epochs.sent === null) return;
+
+    // Unsent changes too can build on rows that the server has lost, and a teammate will resend.
     await tx.db
       .updateTable('outbox')
       .set({ status: 'unsent', isReplay: true })
-      .where('status', '=', 'accepted')
+      .where('status', '!=', 'refused')
       .execute();
     await tx.db.updateTable('pending_writes').set({ acceptedVersion: null }).execute();
     await tx.db.updateTable('cursors').set({ version: 0 }).execute();
