@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useDevice } from '../data/app-context';
 import { EmptyState } from '../ui/empty-state';
-import { FullPage } from './full-page';
+import { FullPage } from '../ui/full-page';
 
 export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
   const { reportError } = useDevice().adapters;

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Compass from 'lucide-react-native/icons/compass';
 
 import { EmptyState } from '../ui/empty-state';
-import { FullPage } from './full-page';
+import { FullPage } from '../ui/full-page';
 
 export function NotFoundScreen() {
   return (

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
 
 import { EmptyState } from '../ui/empty-state';
-import { FullPage } from './full-page';
+import { FullPage } from '../ui/full-page';
 
 export function OpeningFailed({ error }: { error: unknown }) {
   useEffect(hideSplashScreen, []);

@@ -9,9 +9,9 @@ import { SyncBadge } from '../features/sync/sync-badge';
 import { useRefusalToasts } from '../features/sync/use-refusal-toasts';
 import { TimerHost } from '../features/timer/timer-host';
 import { IconButton } from '../ui/button';
+import { FullPage } from '../ui/full-page';
 import { goBack } from '../ui/go-back';
 import { ScreenFrame } from '../ui/screen';
-import { FullPage } from './full-page';
 import { useStackOptions } from './navigation-theme';
 
 const FRAME = { isAboveTabs: false, status: <SyncBadge /> };

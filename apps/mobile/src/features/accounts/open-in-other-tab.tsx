@@ -2,8 +2,8 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useState } from 'react';
 
 import type { Adapters } from '../../platform/adapters';
-import { FullPage } from '../../shell/full-page';
 import { EmptyState } from '../../ui/empty-state';
+import { FullPage } from '../../ui/full-page';
 
 /** Shows nothing unless the database is waiting for another tab. */
 export function OpenInOtherTab({ adapters }: { adapters: Adapters }) {

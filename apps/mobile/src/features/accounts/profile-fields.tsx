@@ -3,8 +3,8 @@ import { Name, problemWith, type User } from '@focus/domain';
 
 import { useAction } from '../../data/use-action';
 import { TextField } from '../../ui/text-field';
+import { TimeZoneField } from '../../ui/time-zone-field';
 import { useSavedText } from '../../ui/use-saved-text';
-import { TimeZoneField } from '../billing/time-zone-field';
 
 export function ProfileFields({ user }: { user: User }) {
   const edit = useAction(editProfile);

@@ -10,12 +10,12 @@ import { Footnote } from '../../ui/footnote';
 import { FormSection } from '../../ui/form-section';
 import { Screen } from '../../ui/screen';
 import { PickerField } from '../../ui/select-field';
+import { TimeZoneField } from '../../ui/time-zone-field';
 import { CountryField } from './country-field';
 import { LogoField } from './logo-field';
 import { NumberingSheet } from './numbering-sheet';
 import { Owners } from './owners';
 import { ProfileEmailField, ProfileTextField } from './profile-fields';
-import { TimeZoneField } from './time-zone-field';
 import { useChosenWorkspace, WorkspaceField } from './workspace-field';
 
 export function BusinessScreen() {

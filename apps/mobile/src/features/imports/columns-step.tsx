@@ -9,9 +9,9 @@ import { useState } from 'react';
 
 import { Button } from '../../ui/button';
 import { ChoiceSheet } from '../../ui/choice-sheet';
+import { Footnote } from '../../ui/footnote';
 import { RowGroup, Section } from '../../ui/panel';
 import { LinkRow } from '../../ui/row';
-import { Footnote } from './footnote';
 import { StepScreen, type StepFrame } from './step-screen';
 
 const SAMPLE_LENGTH = 40;

@@ -6,10 +6,10 @@ import Table from 'lucide-react-native/icons/table';
 
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
+import { Footnote } from '../../ui/footnote';
 import { RowGroup, Section } from '../../ui/panel';
 import { IconTile, Row } from '../../ui/row';
 import { Screen } from '../../ui/screen';
-import { Footnote } from './footnote';
 import { ImportSteps } from './import-steps';
 import { PastImports } from './past-imports';
 import { ProgressStep } from './progress-step';

@@ -4,11 +4,12 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 
+import { useFormat } from '../../data/use-format';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
-import { itemOf, useCounted } from './wording';
+import { itemOf } from './wording';
 
 export function OutcomeStep({
   source,
@@ -19,8 +20,8 @@ export function OutcomeStep({
   outcome: ImportOutcome;
   onDone: () => void;
 }) {
-  const counted = useCounted();
-  const items = (count: number) => counted(count, itemOf(source));
+  const format = useFormat();
+  const items = (count: number) => format.count(count, itemOf(source));
 
   const sentences = [
     !isFinished && 'You stopped it. Choose the same file again to add the rest.',

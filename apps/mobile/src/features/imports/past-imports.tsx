@@ -1,10 +1,9 @@
 import { pastImports, undoImport } from '@focus/client';
-import { dayOf, type Import } from '@focus/domain';
+import type { Import } from '@focus/domain';
 import { useState } from 'react';
 
 import { useBusyAction } from '../../data/use-action';
 import { useFormat } from '../../data/use-format';
-import { useTimeZone } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
 import { Button } from '../../ui/button';
 import { ConfirmSheet } from '../../ui/confirm-sheet';
@@ -12,7 +11,7 @@ import { RowGroup, Section } from '../../ui/panel';
 import { Row } from '../../ui/row';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toasts';
-import { itemOf, SOURCE_NAMES, useCounted } from './wording';
+import { itemOf, SOURCE_NAMES } from './wording';
 
 const UNDO_EFFECTS = {
   entry:
@@ -37,8 +36,8 @@ export function PastImports() {
 
 function PastImport({ record }: { record: Import }) {
   const { id, source, fileName, addedCount, isFinished, createdAt } = record;
-  const counted = useCounted();
-  const day = useFormat().day(dayOf(createdAt, useTimeZone()), 'withYear');
+  const format = useFormat();
+  const day = format.dayAt(createdAt, 'withYear');
   const [isAsking, setIsAsking] = useState(false);
 
   const undo = useBusyAction(async (device) => {
@@ -46,7 +45,7 @@ function PastImport({ record }: { record: Import }) {
     const { keptCount } = await undoImport(device, id);
     showToast(
       keptCount > 0
-        ? `Undone, but for ${counted(keptCount, 'entry')} on invoices`
+        ? `Undone, but for ${format.count(keptCount, 'entry')} on invoices`
         : 'Import undone',
     );
   });
@@ -58,7 +57,7 @@ function PastImport({ record }: { record: Import }) {
         subtitle={
           <>
             <Text variant="meta" color="textMuted">
-              {[SOURCE_NAMES[source], counted(addedCount, itemOf(source)), day].join(' · ')}
+              {[SOURCE_NAMES[source], format.count(addedCount, itemOf(source)), day].join(' · ')}
             </Text>
             {!isFinished && (
               <Text variant="meta" color="warning">

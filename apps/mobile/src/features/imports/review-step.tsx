@@ -1,9 +1,10 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import { useDeviceState } from '../../data/app-context';
+import { useIsOffline } from '../../data/app-context';
+import { useFormat } from '../../data/use-format';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
-import { TimeZoneField } from '../billing/time-zone-field';
+import { TimeZoneField } from '../../ui/time-zone-field';
 import { WorkspaceField } from '../billing/workspace-field';
 import { BoardSummary } from './board-summary';
 import { ProblemList } from './problem-list';
@@ -13,7 +14,6 @@ import { TimeQuestions } from './time-questions';
 import { TimeSummary } from './time-summary';
 import type { Answers } from './use-answers';
 import type { OpenFile } from './use-import-file';
-import { useCounted } from './wording';
 
 /** What the file holds, and the questions that it leaves open. Nothing is written yet. */
 export function ReviewStep({
@@ -31,8 +31,8 @@ export function ReviewStep({
   onMatchColumns: () => void;
   onImport: () => unknown;
 }) {
-  const counted = useCounted();
-  const isOffline = useDeviceState((state) => state.connection === 'offline');
+  const format = useFormat();
+  const isOffline = useIsOffline();
   const isBoard = plan.source === 'trello';
 
   return (
@@ -43,7 +43,9 @@ export function ReviewStep({
         <>
           {isOffline && <Banner icon={CloudOff} message="Importing needs a connection." />}
           <Button
-            label={isBoard ? 'Import board' : `Import ${counted(plan.entries.length, 'entry')}`}
+            label={
+              isBoard ? 'Import board' : `Import ${format.count(plan.entries.length, 'entry')}`
+            }
             disabled={!answers.workspaceId || (!isBoard && plan.entries.length === 0)}
             onPress={onImport}
           />

@@ -3,7 +3,6 @@ import { formatDuration, type ImportedProject, type TimePlan } from '@focus/doma
 
 import { useFormat } from '../../data/use-format';
 import { useQuery } from '../../data/use-query';
-import { perHour } from '../billing/per-hour';
 import { FoundList } from './found-list';
 import type { Answers } from './use-answers';
 
@@ -14,7 +13,7 @@ export function TimeFindings({ plan, answers }: { plan: TimePlan; answers: Answe
   const added = useQuery(newInImport(workspaceId, plan.projects), { keepPrevious: true });
 
   const rateOf = ({ rate, currency }: Pick<ImportedProject, 'rate' | 'currency'>) =>
-    rate === null ? undefined : perHour(format, rate, currency ?? ownCurrency);
+    rate === null ? undefined : format.perHour(rate, currency ?? ownCurrency);
 
   return (
     <>

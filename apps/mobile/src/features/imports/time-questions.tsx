@@ -2,11 +2,10 @@ import type { Day, DayRange, TimePlan } from '@focus/domain';
 import CalendarGlyph from 'lucide-react-native/icons/calendar';
 
 import { useFormat } from '../../data/use-format';
-import { Button } from '../../ui/button';
 import { DaySheet } from '../../ui/day-field';
-import { HStack } from '../../ui/layout';
+import { Footnote } from '../../ui/footnote';
 import { PickerField, SelectField } from '../../ui/select-field';
-import { Footnote } from './footnote';
+import { Shortcuts } from '../../ui/shortcuts';
 import type { Answers } from './use-answers';
 
 export function TimeQuestions({ plan, answers }: { plan: TimePlan; answers: Answers }) {
@@ -62,12 +61,10 @@ function BilledField({
       close();
       onChange(day);
     };
+    const shortcuts = [null, span.to].map((day) => ({ label: describe(day), value: day }));
     return (
       <DaySheet title="Already billed" value={value ?? span.to} onChoose={onChange} onClose={close}>
-        <HStack gap="sm">
-          <Button label="None of it" variant="neutral" small grow onPress={() => choose(null)} />
-          <Button label="All of it" variant="neutral" small grow onPress={() => choose(span.to)} />
-        </HStack>
+        <Shortcuts options={shortcuts} onChoose={choose} />
         <Footnote>Or pick the last day that you billed.</Footnote>
       </DaySheet>
     );

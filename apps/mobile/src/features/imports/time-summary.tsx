@@ -3,7 +3,6 @@ import { formatDuration, unbilledSecOf, type Day, type TimePlan } from '@focus/d
 import { useFormat } from '../../data/use-format';
 import { Row } from '../../ui/row';
 import { SummaryPanel } from './summary-panel';
-import { useCounted } from './wording';
 
 export function TimeSummary({
   fileName,
@@ -15,7 +14,6 @@ export function TimeSummary({
   billedThrough: Day | null | undefined;
 }) {
   const format = useFormat();
-  const counted = useCounted();
 
   return (
     <SummaryPanel
@@ -24,7 +22,7 @@ export function TimeSummary({
       figure={span ? formatDuration(totalSec) : 'No entries'}
       detail={
         span
-          ? `${counted(entries.length, 'entry')} · ${format.range(span)}`
+          ? `${format.count(entries.length, 'entry')} · ${format.range(span)}`
           : 'No row can be used. See why below.'
       }
     >
@@ -35,7 +33,7 @@ export function TimeSummary({
         />
       )}
       {problems.length > 0 && (
-        <Row title="Left out" color="warning" trailing={counted(problems.length, 'row')} />
+        <Row title="Left out" color="warning" trailing={format.count(problems.length, 'row')} />
       )}
     </SummaryPanel>
   );

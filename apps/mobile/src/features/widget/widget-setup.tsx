@@ -3,8 +3,8 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import type { LaunchedApp } from '../../data/app-context';
 import { AppProvider } from '../../shell/app-provider';
-import { FullPage } from '../../shell/full-page';
 import { Button } from '../../ui/button';
+import { FullPage } from '../../ui/full-page';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/tokens';
 import { WidgetProjects } from './widget-projects';

@@ -1,9 +1,9 @@
 import { getAllTimezones, getCountry } from 'countries-and-timezones';
 import { useState } from 'react';
 
-import { ChoiceSheet } from '../../ui/choice-sheet';
-import type { FieldProps } from '../../ui/field';
-import { PickerField } from '../../ui/select-field';
+import { ChoiceSheet } from './choice-sheet';
+import type { FieldProps } from './field';
+import { PickerField } from './select-field';
 
 /** Zones named for a place. The database also has old spellings such as US/Pacific and Etc/GMT+5. */
 const PLACE =

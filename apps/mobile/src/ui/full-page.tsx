@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useColors } from '../ui/theme';
+import { useColors } from './theme';
 
 /** For the few pages that stand outside the navigators. */
 export function FullPage({ children }: { children?: ReactNode }) {
