@@ -98,22 +98,23 @@ function sessionOf(context: ImportContext, entry: ImportedEntry, projectId: stri
 async function withoutRecordedTime({ db, record }: ImportContext, candidates: Candidate[]) {
   const timed = candidates
     .filter(({ entry }) => entry.clockSec !== null)
-    .map(
-      ({ entry: { person, repeat }, session: { id, userId, projectId, start, durationSec } }) => {
-        return { id, userId, projectId, start, durationSec, person, repeat };
-      },
-    );
+    .map(({ entry: { person, repeat, twinStart }, session }) => {
+      const { id, userId, projectId, start, durationSec } = session;
+      return { id, userId, projectId, start, twinStart, durationSec, person, repeat };
+    });
 
   const { rows } = await sql<{ id: string }>`
     select id from jsonb_to_recordset(${JSON.stringify(timed)}) as entry (
-      id uuid, "userId" uuid, "projectId" uuid, start timestamptz, "durationSec" integer,
-      person text, repeat integer
+      id uuid, "userId" uuid, "projectId" uuid, start timestamptz, "twinStart" timestamptz,
+      "durationSec" integer, person text, repeat integer
     )
     where entry.repeat < (
-      select count(*) from sessions join people using ("workspaceId", "userId")
+      select count(*)
+      from (values (entry.start), (entry."twinStart")) as meant (start),
+        sessions join people using ("workspaceId", "userId")
       where sessions."projectId" = entry."projectId"
-        and sessions.start >= date_trunc('minute', entry.start)
-        and sessions.start < date_trunc('minute', entry.start) + interval '1 minute'
+        and sessions.start >= date_trunc('minute', meant.start)
+        and sessions.start < date_trunc('minute', meant.start) + interval '1 minute'
         and sessions."durationSec" / 60 = entry."durationSec" / 60
         and sessions."importId" is distinct from ${record.id}
         and (sessions."userId" = entry."userId" or people."displayName" = entry.person)

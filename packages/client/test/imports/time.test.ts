@@ -161,6 +161,23 @@ describe('importing again', () => {
     expect(await importText(owner, content)).toMatchObject({ addedCount: 0, skippedCount: 2 });
   });
 
+  test.each(['00:30', '01:30'])(
+    'our own CSV does not double time from %s UTC, in the hour that comes twice',
+    async (time) => {
+      const device = await world.aDevice();
+      const { projectId } = await aBoardWithCard(device);
+      const start = `2026-10-25T${time}:00.000Z`;
+      await addEntry(device, { projectId, task: 'Release', start, durationSec: 1200 });
+      const range = { from: '2026-10-25', to: '2026-10-25' };
+      const { content } = await exportTimesheet(device, { range, timeZone: 'Europe/Berlin' });
+
+      expect(await importText(device, content, { ownIdentity: null })).toMatchObject({
+        addedCount: 0,
+        skippedCount: 1,
+      });
+    },
+  );
+
   test('an import that adds nothing is not listed', async () => {
     const device = await world.aDevice();
     await importRows(device, [{}]);

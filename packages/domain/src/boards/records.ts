@@ -8,8 +8,9 @@ export const MAX_SHELF_DAYS = 14;
 export const TRASH_DAYS = 30;
 
 const MAX_TAGS = 50;
+export const MAX_TAG_LENGTH = 50;
 
-export const CardTags = requiredText(50, 'Enter a tag')
+export const CardTags = requiredText(MAX_TAG_LENGTH, 'Enter a tag')
   .array()
   .narrow(
     (tags, context) =>

@@ -1,6 +1,16 @@
 import { Currency, Rate } from '../billing/money.ts';
 import { Card, Column } from '../boards/records.ts';
-import { Day, Id, MAX_NAME_LENGTH, Name, text, Title, type, wholeNumber } from '../fields.ts';
+import {
+  Day,
+  Id,
+  Instant,
+  MAX_NAME_LENGTH,
+  Name,
+  text,
+  Title,
+  type,
+  wholeNumber,
+} from '../fields.ts';
 import { Session } from '../time/records.ts';
 import { Import, MAX_IMPORT_ROWS } from './records.ts';
 
@@ -44,6 +54,7 @@ export const ImportedEntry = Session.pick(
   isMine: 'boolean',
   day: Day,
   clockSec: wholeNumber(0, 24 * 3600).or('null'),
+  'twinStart?': Instant,
   /** How many entries with the same identity come before it in the file. */
   repeat: wholeNumber(0, MAX_IMPORT_ROWS),
 });

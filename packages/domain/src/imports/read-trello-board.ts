@@ -1,6 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
 import { positionAfter } from '../boards/positions.ts';
+import { MAX_TAG_LENGTH } from '../boards/records.ts';
 import { dayOf } from '../calendar/days.ts';
 import { toInstant } from '../calendar/instants.ts';
 import { Day, MAX_NAME_LENGTH, MAX_TITLE_LENGTH, problemWith } from '../fields.ts';
@@ -11,7 +12,6 @@ import type { ImportProblem } from './read-time-export.ts';
 import { atOnce, eachInSteps, type Steps } from './steps.ts';
 import { parseTrelloFile, type TrelloFile } from './trello-file.ts';
 
-const MAX_TAG_LENGTH = 50;
 const DONE_NAME = /^\W*(?:done|completed?|finished)\b/i;
 const INSTANT = /^\d{4}-\d\d-\d\d[T ][\d:.]+(?:Z|[+-]\d\d:?\d\d)$/;
 

@@ -20,6 +20,8 @@ export interface Timing {
   /** The start as the file gives it, in seconds since midnight. Null where it gives none. */
   clockSec: number | null;
   start: Instant;
+  /** The other start that the clock time can mean, on the night when the clocks go back. */
+  twinStart?: Instant;
   durationSec: number;
 }
 
@@ -35,7 +37,7 @@ export function readOrRefuse<Value>(
 
 /** Reads when each row of one file starts and how long it lasts, or throws the reason. */
 export function createTimingReader(timeZone: string, dateOrder: DateOrder) {
-  const instantOn = createZoneClock(timeZone);
+  const { instantOn, twinOn } = createZoneClock(timeZone);
   const days = new Map<string, Day>();
   const nextFreeSec = new Map<string, number>();
 
@@ -94,7 +96,7 @@ export function createTimingReader(timeZone: string, dateOrder: DateOrder) {
     }
 
     const start = instantOn(day, clockSec ?? placeInDay(cell, day, durationSec));
-    return { day, clockSec, start, durationSec };
+    return { day, clockSec, start, twinStart: twinOn(day, start), durationSec };
   };
 }
 
