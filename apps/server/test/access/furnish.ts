@@ -94,7 +94,7 @@ async function addMoney(owner, { projects: project }, { userId }) {
       taxReason: '',
       hasTimeList: false,
       manualLines: [fee],
-      rewordedTasks: {},
+      rewordedTasks: [],
       leftOutTasks: [],
       createdAt: TEST_START,
     },

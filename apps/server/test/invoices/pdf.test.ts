@@ -43,7 +43,7 @@ const DRAFT = {
   taxReason: '',
   hasTimeList: false,
   manualLines: [],
-  rewordedTasks: {},
+  rewordedTasks: [],
   leftOutTasks: [],
 };
 const WORK = {

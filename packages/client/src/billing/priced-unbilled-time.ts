@@ -1,4 +1,4 @@
-import { unbilledTime } from '../invoices/unbilled-time.ts';
+import { unbilledWithRates } from '../invoices/unbilled-time.ts';
 import { query } from '../store/query.ts';
 
 /** The unbilled seconds of each person on each project, with the rates that price them. */
@@ -6,29 +6,23 @@ export const pricedUnbilledTime = (filter: { clientId: string } | { projectId: s
   query({
     key: ['pricedUnbilledTime', filter],
     watch: { sessions: true, clients: true, project_terms: true, person_rates: true },
-    async read(reader) {
-      const { db } = reader;
-      const unbilled = await unbilledTime(filter).read(reader);
+    async read({ db }) {
+      const unbilled = await unbilledWithRates(db, filter)
+        .select(({ fn }) => [
+          'clientId',
+          'sessions.userId',
+          fn.sum<number>('durationSec').as('durationSec'),
+        ])
+        .groupBy(['sessions.projectId', 'sessions.userId'])
+        .execute();
       const clients = await db
         .selectFrom('clients')
         .select(['id', 'currency', 'defaultRate'])
         .execute();
-      const allTerms = await db.selectFrom('project_terms').selectAll().execute();
-      const personRates = await db.selectFrom('person_rates').selectAll().execute();
 
-      return unbilled.map(({ projectId, userId, durationSec }) => {
-        const terms = allTerms.find(({ id }) => id === projectId);
-        const own = personRates.find(
-          (rate) => rate.projectId === projectId && rate.userId === userId,
-        );
-
-        return {
-          userId,
-          durationSec,
-          client: clients.find(({ id }) => id === terms?.clientId) ?? null,
-          projectRate: terms?.hourlyRate ?? null,
-          personRate: own?.hourlyRate ?? null,
-        };
-      });
+      return unbilled.map(({ clientId, ...time }) => ({
+        ...time,
+        client: clients.find(({ id }) => id === clientId) ?? null,
+      }));
     },
   });

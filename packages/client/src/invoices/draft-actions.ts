@@ -37,7 +37,7 @@ export async function createDraft(device: Device, clientId: string): Promise<str
     notes: workspace.invoiceNotes,
     hasTimeList: false,
     manualLines: [],
-    rewordedTasks: {},
+    rewordedTasks: [],
     leftOutTasks: [],
   });
 }

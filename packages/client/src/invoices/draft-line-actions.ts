@@ -1,4 +1,4 @@
-import { InputError, MAX_MANUAL_LINES, type Draft, type ManualLine } from '@focus/domain';
+import { type Draft, InputError, type ManualLine, MAX_MANUAL_LINES, withItem } from '@focus/domain';
 
 import type { Device } from '../device.ts';
 import { update } from '../store/edits.ts';
@@ -6,14 +6,12 @@ import { requireRow } from '../store/rows.ts';
 
 /** Adds the line, or replaces the one with its id. */
 export function saveManualLine(device: Device, draftId: string, line: ManualLine) {
-  return editLines(device, draftId, ({ manualLines }) => {
-    if (manualLines.some(({ id }) => id === line.id)) {
-      return { manualLines: manualLines.map((other) => (other.id === line.id ? line : other)) };
-    }
-    if (manualLines.length >= MAX_MANUAL_LINES) {
+  return editLines(device, draftId, (draft) => {
+    const manualLines = addOrReplace(draft.manualLines, line);
+    if (manualLines.length > MAX_MANUAL_LINES) {
       throw new InputError(`An invoice holds at most ${MAX_MANUAL_LINES} manual lines.`);
     }
-    return { manualLines: [...manualLines, line] };
+    return { manualLines };
   });
 }
 
@@ -26,7 +24,7 @@ export function removeManualLine(device: Device, draftId: string, lineId: string
 /** Changes what the invoice calls the task. The card and its time keep their title. */
 export function rewordTask(device: Device, draftId: string, taskKey: string, description: string) {
   return editLines(device, draftId, ({ rewordedTasks }) => ({
-    rewordedTasks: { ...rewordedTasks, [taskKey]: description.trim() },
+    rewordedTasks: addOrReplace(rewordedTasks, { id: taskKey, description: description.trim() }),
   }));
 }
 
@@ -37,14 +35,18 @@ export function setTaskLeftOut(
   taskKey: string,
   isLeftOut: boolean,
 ) {
-  return editLines(device, draftId, ({ leftOutTasks }) => {
-    const others = leftOutTasks.filter((key) => key !== taskKey);
-    return { leftOutTasks: isLeftOut ? [...others, taskKey] : others };
-  });
+  return editLines(device, draftId, ({ leftOutTasks }) => ({
+    leftOutTasks: withItem(leftOutTasks, taskKey, isLeftOut),
+  }));
 }
 
 function editLines(device: Device, draftId: string, edit: (draft: Draft) => Partial<Draft>) {
   return device.change('Edit invoice lines', async ({ db }) => [
     update('drafts', draftId, edit(await requireRow(db, 'drafts', draftId))),
   ]);
+}
+
+function addOrReplace<Item extends { id: string }>(items: Item[], item: Item): Item[] {
+  if (!items.some(({ id }) => id === item.id)) return [...items, item];
+  return items.map((other) => (other.id === item.id ? item : other));
 }

@@ -4,7 +4,7 @@ import { query, rowsWhere, type ResultOf } from '../store/query.ts';
 import { findRow } from '../store/rows.ts';
 import type { Db } from '../store/schema.ts';
 import { PRICED_TIME_TABLES } from './line-lengths.ts';
-import { unbilledSessions } from './unbilled-time.ts';
+import { unbilledSessions, unbilledWithRates } from './unbilled-time.ts';
 
 export type DraftView = NonNullable<ResultOf<typeof draftById>>;
 
@@ -59,21 +59,10 @@ async function readFullDraft(db: Db, draft: Draft) {
   if (!client || !workspace) return null;
 
   const { start, end } = boundsOf(periodOf(draft), workspace.timeZone);
-  const work = await unbilledSessions(db, { clientId: client.id })
-    .innerJoin('project_terms', 'project_terms.id', 'sessions.projectId')
-    .leftJoin('person_rates', (join) =>
-      join
-        .onRef('person_rates.projectId', '=', 'sessions.projectId')
-        .onRef('person_rates.userId', '=', 'sessions.userId'),
-    )
+  const work = await unbilledWithRates(db, { clientId: client.id })
     .innerJoin('projects', 'projects.id', 'sessions.projectId')
     .select(['sessions.id', 'sessions.userId', 'sessions.projectId'])
-    .select(['cardId', 'task', 'start', 'durationSec'])
-    .select([
-      'projects.name as projectName',
-      'project_terms.hourlyRate as projectRate',
-      'person_rates.hourlyRate as personRate',
-    ])
+    .select(['cardId', 'task', 'start', 'durationSec', 'projects.name as projectName'])
     .where('start', '>=', start)
     .where('start', '<', end)
     .orderBy('start')

@@ -6,4 +6,3 @@ export * from './invoice-commands.ts';
 export * from './invoice-queries.ts';
 export * from './payment-actions.ts';
 export * from './ready-to-bill.ts';
-export { unbilledTime } from './unbilled-time.ts';

@@ -1,10 +1,9 @@
 import type { Client, Decimal } from '@focus/domain';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { sql } from 'kysely';
 
 import type { Watch } from '../store/query.ts';
-import type { Db, DeviceTables } from '../store/schema.ts';
-
-type Sessions = SelectQueryBuilder<DeviceTables, 'sessions', object>;
+import type { Db } from '../store/schema.ts';
+import type { Sessions } from '../time/sessions-matching.ts';
 
 interface Group {
   projectId: string;

@@ -1,44 +1,25 @@
 import { sql, type SqlBool } from 'kysely';
 
-import { query } from '../store/query.ts';
 import type { Db } from '../store/schema.ts';
+import { sessionsMatching, type SessionFilter } from '../time/sessions-matching.ts';
 
 /** Spelled as the `unbilled_sessions` index spells it, or SQLite would not use that. */
 const isUnbilled = sql<SqlBool>`
   sessions.isBillable and sessions.invoiceId is null and not sessions.isBilledElsewhere`;
 
-interface UnbilledFilter {
-  clientId?: string;
-  projectId?: string;
-  userId?: string;
-}
-
 /** Selects no columns yet. A query built on it watches `sessions` and `project_terms`. */
-export function unbilledSessions(db: Db, { clientId, projectId, userId }: UnbilledFilter = {}) {
-  let sessions = db.selectFrom('sessions').where(isUnbilled);
-
-  if (projectId) sessions = sessions.where('sessions.projectId', '=', projectId);
-  if (userId) sessions = sessions.where('sessions.userId', '=', userId);
-  if (clientId) {
-    const projectIds = db.selectFrom('project_terms').select('id').where('clientId', '=', clientId);
-    sessions = sessions.where('sessions.projectId', 'in', projectIds);
-  }
-  return sessions;
+export function unbilledSessions(db: Db, filter: SessionFilter = {}) {
+  return sessionsMatching(db, filter).where(isUnbilled);
 }
 
-/** The recorded time that is still to be billed, for each project and person. */
-export const unbilledTime = (filter: UnbilledFilter) =>
-  query({
-    key: ['unbilledTime', filter],
-    watch: { sessions: true, project_terms: true },
-    read: ({ db }) =>
-      unbilledSessions(db, filter)
-        .select(({ fn }) => [
-          'projectId',
-          'userId',
-          fn.sum<number>('durationSec').as('durationSec'),
-          fn.countAll<number>().as('count'),
-        ])
-        .groupBy(['projectId', 'userId'])
-        .execute(),
-  });
+/** Selects the project's rate and the person's. A query built on it watches `person_rates` too. */
+export function unbilledWithRates(db: Db, filter: SessionFilter) {
+  return unbilledSessions(db, filter)
+    .innerJoin('project_terms', 'project_terms.id', 'sessions.projectId')
+    .leftJoin('person_rates', (join) =>
+      join
+        .onRef('person_rates.projectId', '=', 'sessions.projectId')
+        .onRef('person_rates.userId', '=', 'sessions.userId'),
+    )
+    .select(['project_terms.hourlyRate as projectRate', 'person_rates.hourlyRate as personRate']);
+}

@@ -1,11 +1,8 @@
 import { dayOf, entriesByDay, instantAt } from '@focus/domain';
-import type { SelectQueryBuilder } from 'kysely';
 
-import type { DeviceTables } from '../store/schema.ts';
 import { hasOverlap, personName, projectColor, projectName } from './session-columns.ts';
+import type { Sessions } from './sessions-matching.ts';
 import { sessionBilledState } from './timesheet-filter.ts';
-
-type Sessions = SelectQueryBuilder<DeviceTables, 'sessions', object>;
 
 export type ListedEntry = Awaited<ReturnType<typeof readEntries>>[number];
 

@@ -2,16 +2,14 @@ import { boundsOf, type DayRange } from '@focus/domain';
 import { sql } from 'kysely';
 
 import type { Db } from '../store/schema.ts';
+import { sessionsMatching, type SessionFilter } from './sessions-matching.ts';
 
 export type BilledState = 'billed' | 'unbilled' | 'notBillable';
 
-/** Which sessions a timesheet shows. A filter that is left out lets all through. */
-export interface TimesheetFilter {
+/** Which sessions a timesheet shows. */
+export interface TimesheetFilter extends SessionFilter {
   range: DayRange;
   timeZone: string;
-  projectId?: string;
-  clientId?: string;
-  userId?: string;
   billedState?: BilledState;
 }
 
@@ -23,20 +21,12 @@ end`;
 
 /** Selects no columns yet. A query built on it watches `sessions` and `project_terms`. */
 export function filteredSessions(db: Db, filter: TimesheetFilter) {
-  const { projectId, clientId, userId, billedState } = filter;
+  const { billedState } = filter;
   const { start, end } = boundsOf(filter.range, filter.timeZone);
 
-  let sessions = db
-    .selectFrom('sessions')
+  const sessions = sessionsMatching(db, filter)
     .where('sessions.start', '>=', start)
     .where('sessions.start', '<', end);
 
-  if (projectId) sessions = sessions.where('sessions.projectId', '=', projectId);
-  if (userId) sessions = sessions.where('sessions.userId', '=', userId);
-  if (billedState) sessions = sessions.where(sessionBilledState, '=', billedState);
-  if (clientId) {
-    const projectIds = db.selectFrom('project_terms').select('id').where('clientId', '=', clientId);
-    sessions = sessions.where('sessions.projectId', 'in', projectIds);
-  }
-  return sessions;
+  return billedState ? sessions.where(sessionBilledState, '=', billedState) : sessions;
 }

@@ -1,4 +1,5 @@
 import { personRateId } from '@focus/domain';
+import { minutes } from '@focus/server/test/test-clock';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
@@ -12,17 +13,17 @@ import {
   editDraft,
   readyToBill,
   rewordTask,
+  saveManualLine,
   setDraftClient,
   setDraftPeriod,
   setTaskLeftOut,
-  unbilledTime,
 } from '../../src/index.ts';
 import { aBoardWithCard } from '../builders.ts';
 import { accountOf, goOffline, goOnline, rowsOf, syncAll } from '../test-device.ts';
 import { worldForFile } from '../world-for-file.ts';
-import { aBusiness, aDraft, anInvoice, issue, logTime } from './builders.ts';
+import { aBusiness, aDraft, anInvoice, anItem, issue, logTime } from './builders.ts';
 
-const { aDevice, anotherDeviceOf, aTeammate } = await worldForFile();
+const { aDevice, anotherDeviceOf, aTeammate, advance } = await worldForFile();
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' };
 
@@ -114,11 +115,9 @@ describe('unbilled time', () => {
   }
 
   test('is neither non-billable nor billed elsewhere', async () => {
-    const { device, clientId } = await aDraftBesideOtherTime();
+    const { device } = await aDraftBesideOtherTime();
 
-    expect(await device.read(unbilledTime({ clientId }))).toMatchObject([
-      { durationSec: 9000, count: 1 },
-    ]);
+    expect((await device.read(readyToBill())).hours).toBe('2.50');
   });
 
   test('is all that an invoice bills', async () => {
@@ -183,21 +182,6 @@ describe('a draft', () => {
     expect((await device.read(draftById(draftId))).draft.taxKind).toBe('reverseCharge');
   });
 
-  test('keeps what two offline devices changed in it', async () => {
-    const { device, draftId } = await aDraft(await aDevice());
-    await goOffline(device);
-    const tablet = await anotherDeviceOf(device);
-    const [{ source }] = (await device.read(draftById(draftId))).priced.lines;
-    await rewordTask(device, draftId, source, 'Payment pages');
-    await editDraft(tablet, draftId, { taxPct: '10' });
-
-    await goOnline(device);
-    await syncAll(device, tablet);
-
-    const { priced } = await tablet.read(draftById(draftId));
-    expect(priced).toMatchObject({ total: '220.00', lines: [{ description: 'Payment pages' }] });
-  });
-
   test('leaves a left-out task ready to bill once it is issued', async () => {
     const business = await aDraft(await aDevice());
     const { device, draftId, projectId } = business;
@@ -223,5 +207,63 @@ describe('a draft', () => {
     const february = await hoursIn({ from: '2027-02-01', to: '2027-02-28' });
 
     expect([january, february]).toEqual(['1.00', '0.00']);
+  });
+});
+
+describe('a draft that two devices edit apart', () => {
+  /** Resolves to the draft's prices once both have synced. The phone's edits arrive last. */
+  async function editedApart(edit) {
+    const business = await aDraft(await aDevice());
+    const { device: phone, draftId } = business;
+    await logTime(business, { cardId: null, task: 'Call', start: '2027-03-02T14:00:00.000Z' });
+    await goOffline(phone);
+    const tablet = await anotherDeviceOf(phone);
+    const { lines } = (await phone.read(draftById(draftId))).priced;
+
+    await edit({ phone, tablet, draftId, taskKeys: lines.map((line) => line.source) });
+    await syncAll(tablet);
+    await goOnline(phone);
+    await syncAll(phone, tablet);
+    return (await tablet.read(draftById(draftId))).priced;
+  }
+
+  test('keeps one’s wording and the other’s tax', async () => {
+    const priced = await editedApart(async ({ phone, tablet, draftId, taskKeys }) => {
+      await rewordTask(phone, draftId, taskKeys[0], 'Payment pages');
+      await editDraft(tablet, draftId, { taxPct: '10' });
+    });
+
+    expect(priced).toMatchObject({
+      total: '440.00',
+      lines: [{ description: 'Payment pages' }, {}],
+    });
+  });
+
+  test('bills the manual line that each added', async () => {
+    const priced = await editedApart(async ({ phone, tablet, draftId }) => {
+      await saveManualLine(phone, draftId, { ...anItem(phone), rate: '120' });
+      await saveManualLine(tablet, draftId, { ...anItem(tablet), rate: '35' });
+    });
+
+    expect(priced.total).toBe('555.00');
+  });
+
+  test('keeps each one’s wording of a different task', async () => {
+    const { lines } = await editedApart(async ({ phone, tablet, draftId, taskKeys }) => {
+      await rewordTask(phone, draftId, taskKeys[0], 'Payment pages');
+      await rewordTask(tablet, draftId, taskKeys[1], 'Planning');
+    });
+
+    expect(lines.map((line) => line.description)).toEqual(['Payment pages', 'Planning']);
+  });
+
+  test('keeps the later wording of the same task', async () => {
+    const { lines } = await editedApart(async ({ phone, tablet, draftId, taskKeys }) => {
+      await rewordTask(phone, draftId, taskKeys[0], 'Earlier');
+      await advance(minutes(1));
+      await rewordTask(tablet, draftId, taskKeys[0], 'Later');
+    });
+
+    expect(lines[0].description).toBe('Later');
   });
 });

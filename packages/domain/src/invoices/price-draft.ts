@@ -21,6 +21,7 @@ export type PricedDraft = ReturnType<typeof priceDraft>;
 export function priceDraft<Item extends Work>(draft: DraftContent, client: Client, work: Item[]) {
   const { currency } = client;
   const leftOut = new Set(draft.leftOutTasks);
+  const reworded = new Map(draft.rewordedTasks.map(({ id, description }) => [id, description]));
   const isBilled = (line: UnpricedLine) => !line.isLeftOut;
   const totalsOf = (lines: UnpricedLine[]) =>
     priceInvoice({ currency, taxPct: chargedTaxPct(draft), lines: lines.filter(isBilled) });
@@ -29,7 +30,7 @@ export function priceDraft<Item extends Work>(draft: DraftContent, client: Clien
     ({ taskKey, task, projectName, quantity, rate }): UnpricedLine => ({
       kind: 'time',
       source: taskKey,
-      description: draft.rewordedTasks[taskKey] ?? task,
+      description: reworded.get(taskKey) ?? task,
       detail: projectName,
       quantity,
       rate,

@@ -5,6 +5,7 @@ import { syncedTable } from '../sync/synced-table.ts';
 
 export const MAX_MANUAL_LINES = 100;
 export const MAX_CC_EMAILS = 10;
+const MAX_EDITED_TASKS = 10_000;
 
 export const LineDescription = requiredText(500, 'Enter a description');
 
@@ -43,9 +44,11 @@ export const DraftContent = type({
   taxReason: text(300),
   hasTimeList: 'boolean',
   manualLines: ManualLine.array().atMostLength(MAX_MANUAL_LINES),
-  /** Descriptions by task key. */
-  rewordedTasks: type.Record('string', LineDescription),
-  leftOutTasks: TaskKey.array(),
+  /** The id of each is its task's key. */
+  rewordedTasks: type({ id: TaskKey, description: LineDescription })
+    .array()
+    .atMostLength(MAX_EDITED_TASKS),
+  leftOutTasks: TaskKey.array().atMostLength(MAX_EDITED_TASKS),
 });
 export type DraftContent = typeof DraftContent.infer;
 
@@ -145,13 +148,12 @@ export const invoiceTables = {
       ['periodFrom', 'periodTo'],
       ['taxKind', 'taxPct', 'taxReason'],
     ],
-    sets: ['leftOutTasks'],
-    json: ['manualLines', 'rewordedTasks'],
+    sets: ['manualLines', 'rewordedTasks', 'leftOutTasks'],
   }),
   invoices: syncedTable(Invoice, {
     scope: ['billing', 'workspaceId'],
-    sets: ['leftOutTasks'],
-    json: ['manualLines', 'rewordedTasks', 'seller', 'buyer', 'invoiceLines', 'billedRates'],
+    sets: ['manualLines', 'rewordedTasks', 'leftOutTasks'],
+    json: ['seller', 'buyer', 'invoiceLines', 'billedRates'],
   }),
   payments: syncedTable(Payment, { scope: ['billing', 'workspaceId'] }),
   deliveries: syncedTable(Delivery, { scope: ['billing', 'workspaceId'], json: ['ccEmails'] }),

@@ -14,7 +14,14 @@ const target = {
   scope: /^[a-z]{1,10}(?::[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}){1,2}$/,
 } as const;
 
-const SetEdit = type({ field: 'string', item: 'string', isPresent: 'boolean' });
+const ItemId = type('string <= 600');
+
+/** An object goes by its id, so a later version of it takes the earlier one's place. */
+const SetItem = ItemId.or({ id: ItemId });
+export type SetItem = typeof SetItem.infer;
+export const SetItems = SetItem.array();
+
+const SetEdit = type({ field: 'string', item: SetItem, isPresent: 'boolean' });
 export type SetEdit = typeof SetEdit.infer;
 
 const Create = type({ ...target, op: "'create'", fields: 'Record<string, unknown>' });

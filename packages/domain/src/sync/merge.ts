@@ -1,5 +1,5 @@
 import type { Instant } from '../fields.ts';
-import type { Patch, SetEdit } from './changes.ts';
+import { type Patch, type SetEdit, type SetItem, SetItems } from './changes.ts';
 import { tables, type Fields, type TableName } from './tables.ts';
 
 /** When each field, and each item of a set, was last written. Unedited ones are absent. */
@@ -9,8 +9,7 @@ export type FieldTimes = Record<string, Instant>;
 export function patchTo(table: TableName, row: Fields, wanted: Fields): Patch {
   const { sets, together } = tables[table];
   const changed = Object.keys(wanted).filter(
-    (field) =>
-      wanted[field] !== undefined && JSON.stringify(wanted[field]) !== JSON.stringify(row[field]),
+    (field) => wanted[field] !== undefined && differ(wanted[field], row[field]),
   );
 
   const written = changed
@@ -23,7 +22,7 @@ export function patchTo(table: TableName, row: Fields, wanted: Fields): Patch {
     ),
     setEdits: changed
       .filter((field) => sets.includes(field))
-      .flatMap((field) => setEditsBetween(field, itemsOf(row[field]), itemsOf(wanted[field]))),
+      .flatMap((field) => setEditsBetween(field, itemsById(row[field]), itemsById(wanted[field]))),
   };
 }
 
@@ -35,10 +34,10 @@ export function applyPatch(row: Fields, { fields, setEdits }: Patch): Fields {
   const patched = { ...row, ...fields };
 
   for (const { field, item, isPresent } of setEdits) {
-    const items = new Set(itemsOf(patched[field]));
-    if (isPresent) items.add(item);
-    else items.delete(item);
-    patched[field] = [...items];
+    const items = itemsById(patched[field]);
+    if (isPresent) items.set(idOf(item), item);
+    else items.delete(idOf(item));
+    patched[field] = [...items.values()];
   }
   return patched;
 }
@@ -50,7 +49,7 @@ export function winningPart(
   times: FieldTimes,
 ): { patch: Patch; times: FieldTimes } {
   const wins = (key: string) => (times[key] ?? at) <= at;
-  const keyOf = ({ field, item }: SetEdit) => `${field}:${item}`;
+  const keyOf = ({ field, item }: SetEdit) => `${field}:${idOf(item)}`;
 
   const fields = Object.entries(patch.fields).filter(([field]) => wins(field));
   const setEdits = patch.setEdits.filter((edit) => wins(keyOf(edit)));
@@ -62,15 +61,23 @@ export function winningPart(
   };
 }
 
-function setEditsBetween(field: string, before: string[], after: string[]): SetEdit[] {
-  const removed = before.filter((item) => !after.includes(item));
-  const added = after.filter((item) => !before.includes(item));
+type ItemsById = Map<string, SetItem>;
+
+function setEditsBetween(field: string, before: ItemsById, after: ItemsById): SetEdit[] {
+  const removed = [...before.values()].filter((item) => !after.has(idOf(item)));
+  const written = [...after.values()].filter((item) => differ(item, before.get(idOf(item))));
+
   return [
     ...removed.map((item) => ({ field, item, isPresent: false })),
-    ...added.map((item) => ({ field, item, isPresent: true })),
+    ...written.map((item) => ({ field, item, isPresent: true })),
   ];
 }
 
-function itemsOf(value: unknown): string[] {
-  return Array.isArray(value) ? value.map(String) : [];
+function itemsById(set: unknown): ItemsById {
+  return new Map(SetItems.allows(set) ? set.map((item) => [idOf(item), item]) : []);
 }
+
+const idOf = (item: SetItem) => (typeof item === 'string' ? item : item.id);
+
+const differ = (first: unknown, second: unknown) =>
+  JSON.stringify(first) !== JSON.stringify(second);

@@ -14,7 +14,7 @@ interface SyncRules<Field extends string> {
   scope: [ScopeKind, ...Field[]];
   /** Fields that only make sense together, so that writing one writes them all. */
   together?: Field[][];
-  /** Lists of strings that merge item by item, so that two people's additions both survive. */
+  /** Lists of strings, or of objects with ids. They merge item by item, so no addition is lost. */
   sets?: Field[];
   /** Other lists and objects. Each merges as one value. */
   json?: Field[];

@@ -10,7 +10,7 @@ export const aDraft = (fields = {}) => ({
   taxReason: '',
   hasTimeList: false,
   manualLines: [],
-  rewordedTasks: {},
+  rewordedTasks: [],
   leftOutTasks: [],
   ...fields,
 });

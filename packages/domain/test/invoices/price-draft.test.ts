@@ -67,7 +67,7 @@ describe('time lines', () => {
   });
 
   test('a reworded task has its new description', () => {
-    const draft = { rewordedTasks: { 'shop:checkout': 'Payment pages' } };
+    const draft = { rewordedTasks: [{ id: 'shop:checkout', description: 'Payment pages' }] };
 
     expect(priced([someWork()], { draft }).lines).toMatchObject([{ description: 'Payment pages' }]);
   });

@@ -23,7 +23,7 @@ export function TimeLineSheet({
   const setLeftOut = useAction(setTaskLeftOut);
 
   const description = useSavedText({
-    stored: draft.rewordedTasks[taskKey] ?? line.description,
+    stored: draft.rewordedTasks.find(({ id }) => id === taskKey)?.description ?? line.description,
     problemWith: (typed) => problemWith(LineDescription, typed),
     save: (typed) => reword(draft.id, taskKey, typed),
   });
