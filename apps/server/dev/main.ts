@@ -10,6 +10,7 @@ import { readConfig } from '../src/config.ts';
 import { createDependencies } from '../src/dependencies.ts';
 import { createDatabaseIfMissing, DatabaseUnreachable, databaseUrl } from './databases.ts';
 import { createRecordingPushSender } from './recording-push-sender.ts';
+import { createSampleAccountIfMissing, SAMPLE_EMAIL } from './sample/sample-account.ts';
 import { readSigningKey } from './signing-key.ts';
 
 const DATA_DIR = path.join(import.meta.dirname, '../../../.data');
@@ -33,7 +34,7 @@ const inbox = new MailDev({
 });
 await inbox.start();
 
-const config = readConfig({
+const settings = {
   DATABASE_URL: databaseUrl,
   TOKEN_SECRET: readSigningKey(DATA_DIR),
   PUBLIC_URL: `http://localhost:${APP_PORT}`,
@@ -44,7 +45,10 @@ const config = readConfig({
   // Every interface, so that a phone on the same network can reach it.
   HOST: process.env.HOST ?? '0.0.0.0',
   PORT,
-});
+};
+await createSampleAccountIfMissing(settings, Intl.DateTimeFormat().resolvedOptions().timeZone);
+
+const config = readConfig(settings);
 const { app } = await buildApp({
   ...createDependencies(config),
   pushSender: createRecordingPushSender(),
@@ -55,6 +59,8 @@ console.log(`
   App    ${config.PUBLIC_URL}
   Inbox  http://localhost:${INBOX_PORT}  (sign-in codes and invoices arrive here)
   API    http://localhost:${PORT}
+
+  Sign in as ${SAMPLE_EMAIL} for a sample month, or with any new address to start empty.
 `);
 
 const expoCli = createRequire(path.join(DEV_APP_DIR, 'package.json')).resolve('expo/bin/cli');

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { openNodeSqlite } from '@focus/server/dev/node-sqlite';
 import { latestCode } from '@focus/server/test/addresses';
 
 import { requestSignInCode, signInWithCode } from '../src/index.ts';
-import { openNodeSqlite } from './node-sqlite.ts';
 import { createTestNetwork } from './test-network.ts';
 
 /** What a phone hands to `openDevice`, for a device in this process. */

@@ -29,7 +29,7 @@ export function openLiveSocket(parts: {
 
   socket.onopen = () => socket.send(JSON.stringify({ accessToken }));
   socket.onclose = lose;
-  socket.onmessage = ({ data }: MessageEvent<string>) => {
+  socket.onmessage = ({ data }: { data: string }) => {
     clearTimeout(silence);
     silence = setTimeout(lose, SILENCE_LIMIT_MS);
     onMessage(JSON.parse(data) as LiveMessage);

@@ -1,8 +1,8 @@
 import { tableNames, tables } from '@focus/domain';
+import { openNodeSqlite } from '@focus/server/dev/node-sqlite';
 import { expect, test } from 'vitest';
 
 import { openStore } from '../../src/store/store.ts';
-import { openNodeSqlite } from '../node-sqlite.ts';
 
 const { db } = await openStore(openNodeSqlite());
 const metadata = await db.introspection.getTables();
