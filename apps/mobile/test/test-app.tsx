@@ -16,7 +16,7 @@ import { triggerStandIns } from './triggers/stand-ins';
 import { widgetStandIns } from './widget/stand-ins';
 import { launchedApps, server, world } from './world';
 
-export const BRITISH = {
+const BRITISH = {
   tag: 'en-GB',
   decimalMark: '.',
   firstWeekday: 1,

@@ -51,5 +51,3 @@ export async function startTestServer({ clock = createTestClock(), settings = {}
     },
   };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

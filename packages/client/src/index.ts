@@ -1,6 +1,6 @@
 export * from './adapters.ts';
 export * from './device.ts';
-export type { Account, DeviceState } from './device-state.ts';
+export type { DeviceState } from './device-state.ts';
 
 export * from './api/errors.ts';
 export * from './store/edits.ts';

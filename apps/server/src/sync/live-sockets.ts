@@ -6,8 +6,6 @@ import type { Caller } from '../accounts/authenticate.ts';
 /** A socket this far behind has stopped reading. It is cut, and pulls when it is back. */
 const MAX_BUFFERED_BYTES = 4 * 1024 * 1024;
 
-export type LiveSockets = ReturnType<typeof createLiveSockets>;
-
 /** The signed-in sockets of this process. */
 export function createLiveSockets() {
   const deviceIdsByUser = new Map<string, Map<WebSocket, string>>();

@@ -13,7 +13,7 @@ import type { Services } from '../services.ts';
 /** A page ends on a whole version, so it can run over by the rest of that version. */
 export const PAGE_ROWS = 5000;
 
-export interface StoredPage {
+interface StoredPage {
   /** A `Page`, as PostgreSQL wrote it. The server passes it on without parsing it. */
   json: string;
   rowCount: number;

@@ -1,10 +1,8 @@
 import { addDays, boundsOf, type Day } from '@focus/domain';
 
 import { dueCards } from '../boards/due-cards.ts';
-import { query, rowsWhere, type ResultOf } from '../store/query.ts';
+import { query, rowsWhere } from '../store/query.ts';
 import { timesheetTotals } from '../time/timesheet-queries.ts';
-
-export type DailyBrief = ResultOf<typeof dailyBrief>;
 
 /** The open cards that are due by today on any board, and the person's own time of yesterday. */
 export function dailyBrief(today: Day, timeZone: string) {

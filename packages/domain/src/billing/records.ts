@@ -101,7 +101,7 @@ export const ProjectTerms = type({
 });
 export type ProjectTerms = typeof ProjectTerms.infer;
 
-export const PersonRate = type({
+const PersonRate = type({
   id: Id,
   workspaceId: Id,
   projectId: Id,
@@ -109,7 +109,6 @@ export const PersonRate = type({
   /** Cleared in place of deleting the row, whose id could then never be used again. */
   hourlyRate: Rate.or('null'),
 });
-export type PersonRate = typeof PersonRate.infer;
 
 export const personRateId = (projectId: string, userId: string) =>
   derivedId('rate', projectId, userId);

@@ -67,8 +67,7 @@ export const Subtask = type({
 export type Subtask = typeof Subtask.infer;
 
 /** Everyone's time on the card with the same id. Only the server writes it. */
-export const CardTotal = type({ id: Id, boardId: Id, totalSec: 'number.integer' });
-export type CardTotal = typeof CardTotal.infer;
+const CardTotal = type({ id: Id, boardId: Id, totalSec: 'number.integer' });
 
 export const boardTables = {
   boards: syncedTable(Board, { scope: ['board', 'id'] }),

@@ -16,7 +16,7 @@ import { Import, MAX_IMPORT_ROWS } from './records.ts';
 
 export const MAX_ITEMS_PER_CHUNK = 500;
 export const MAX_IMPORTED_COLUMNS = 500;
-export const MAX_IMPORTED_SUBTASKS = 1000;
+const MAX_IMPORTED_SUBTASKS = 1000;
 
 const OptionalName = text(MAX_NAME_LENGTH);
 /** The id that Trello gave it. */

@@ -8,8 +8,8 @@ import { termsOfProjects, type ProjectEntries } from './project-terms.ts';
 import type { ExportedEntry, TimeExport } from './read-time-export.ts';
 import { eachInSteps, type Steps } from './steps.ts';
 
-export const MAX_IMPORTED_PROJECTS = 2000;
-export const MAX_IMPORTED_PEOPLE = 500;
+const MAX_IMPORTED_PROJECTS = 2000;
+const MAX_IMPORTED_PEOPLE = 500;
 
 export interface ExportedPerson {
   identity: string;

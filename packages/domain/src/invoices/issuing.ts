@@ -8,8 +8,8 @@ import type { PricedDraft } from './price-draft.ts';
 import { InvoiceEmail, type Draft } from './records.ts';
 
 /** The PDF is made while the workspace is locked, so these keep it to a few seconds. */
-export const MAX_INVOICE_LINES = 2000;
-export const MAX_TIME_LIST_ENTRIES = 3000;
+const MAX_INVOICE_LINES = 2000;
+const MAX_TIME_LIST_ENTRIES = 3000;
 
 export const IssueRequest = type({
   /** The `draftFingerprint` of what the user saw. */

@@ -13,7 +13,6 @@ export type Versions = Record<Scope, number>;
 
 export const userScope = (userId: string): Scope => `user:${userId}`;
 export const billingScope = (workspaceId: string): Scope => `billing:${workspaceId}`;
-export const projectScope = (projectId: string): Scope => `project:${projectId}`;
 export const boardScope = (boardId: string): Scope => `board:${boardId}`;
 export const timeScope = (workspaceId: string, userId: string): Scope =>
   `time:${workspaceId}:${userId}`;

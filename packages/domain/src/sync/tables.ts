@@ -33,7 +33,7 @@ export type Fields = Record<string, unknown>;
 
 export const tables: { [Table in TableName]: SyncedTable<Rows[Table]> } = definitions;
 
-export function isTableName(name: string): name is TableName {
+function isTableName(name: string): name is TableName {
   return Object.hasOwn(tables, name);
 }
 

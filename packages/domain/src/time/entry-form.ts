@@ -27,7 +27,7 @@ export const EntryForm = Session.pick('userId', 'boardId', 'cardId', 'note', 'is
   endTime: TypedTime,
   duration: TypedDuration,
 });
-export type TypedEntry = typeof EntryForm.inferIn;
+type TypedEntry = typeof EntryForm.inferIn;
 
 type TypedTimes = Pick<TypedEntry, 'day' | 'startTime' | 'endTime' | 'duration'>;
 

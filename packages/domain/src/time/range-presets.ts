@@ -1,8 +1,6 @@
 import { addDays, type DayRange } from '../calendar/days.ts';
 import type { Day } from '../fields.ts';
 
-export type RangePreset = keyof ReturnType<typeof rangePresets>;
-
 /** `firstWeekday` runs from 0, Sunday, to 6. */
 export function rangePresets(today: Day, firstWeekday: number) {
   const thisMonth = monthOf(today);

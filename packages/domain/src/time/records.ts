@@ -33,8 +33,7 @@ export const BILLED_TIME_IS_LOCKED = 'This time is on an invoice. Void the invoi
 export const restoredSessionId = (deletedId: string) => derivedId('restored', deletedId);
 
 /** Someone with time in a workspace. Imported people and former members have no account. */
-export const Person = type({ id: Id, workspaceId: Id, userId: Id, displayName: Name });
-export type Person = typeof Person.infer;
+const Person = type({ id: Id, workspaceId: Id, userId: Id, displayName: Name });
 
 export const personId = (workspaceId: string, userId: string) =>
   derivedId('person', workspaceId, userId);
