@@ -188,3 +188,12 @@ test('the CSV of a long range has each day once', async () => {
     '2027-02-16',
   ]);
 });
+
+test('a long export reports its progress week by week', async () => {
+  const range = { from: '2027-02-01', to: '2027-02-28' };
+  const percents = [];
+
+  await exportTimesheet(await aDevice(), { ...THIS_WEEK, range }, (one) => percents.push(one));
+
+  expect(percents).toEqual([25, 50, 75, 100]);
+});
