@@ -36,7 +36,14 @@ export interface Store {
   onWritten: Emitter<Written>['subscribe'];
 }
 
+/**
+ * Random ids scatter a page of rows over every index, which outgrows the default cache of 2 MB.
+ * In a browser, SQLite would also keep each statement's undo log in a file.
+ */
+export const CONNECTION_SETTINGS = ['pragma cache_size = -16000', 'pragma temp_store = memory'];
+
 export async function openStore(database: SqlDriver): Promise<Store> {
+  for (const setting of CONNECTION_SETTINGS) await database.all(setting, []);
   const db = connect(database);
   await migrate(db);
   const commits = createEmitter<Written>();
