@@ -17,7 +17,7 @@ import {
 import { invalid, notAllowed } from '../http/refusal.ts';
 import { canRead } from './access.ts';
 import type { Policies, WriteContext, WritePolicy } from './policy.ts';
-import { deleteRows, findStoredRow, insertRows, isDeleted, updateRows } from './rows.ts';
+import { deleteRows, findStoredRow, insertRows, scopesThatDeleted, updateRows } from './rows.ts';
 
 interface Target<Table extends TableName> {
   table: Table;
@@ -49,7 +49,7 @@ export async function applyWrite<Table extends TableName>(
   if (write.op === 'delete') return remove(context, target, row);
 
   // Two devices can both create a row whose id is derived. The second one edits it.
-  const patch = write.op === 'update' ? write : patchTo(table, row, write.fields);
+  const patch = write.op === 'update' ? write : patchTo(table, row, parseRow(table, write.fields));
   return update(context, target, stored, patch);
 }
 
@@ -60,12 +60,14 @@ async function writeMissingRow<Table extends TableName>(
 ): Promise<void> {
   const gone = notAllowed('That no longer exists, or is no longer shared with you.');
 
-  if (await isDeleted(context.db, write)) {
+  const deletedFrom = await scopesThatDeleted(context.db, write);
+  if (deletedFrom.includes(write.scope)) {
     // The deletion wins, and whoever can see that needs no telling.
     if (await canRead(context.db, context.userId, write.scope)) return;
     throw gone;
   }
-  if (write.op !== 'create') throw gone;
+  // Other rows may still name a deleted one, and must not come to point into another workspace.
+  if (write.op !== 'create' || deletedFrom.length > 0) throw gone;
   if (!policy.create) throw readOnly();
 
   const wanted = parseRow(table, write.fields);

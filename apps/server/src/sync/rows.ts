@@ -109,13 +109,18 @@ export function withdrawRows(
   return bury(tx, table, addresses, false);
 }
 
-export async function isDeleted(db: Db, { table, id, scope }: RowAddress): Promise<boolean> {
-  const tombstone = await db
+export async function isDeleted(db: Db, address: RowAddress): Promise<boolean> {
+  return (await scopesThatDeleted(db, address)).includes(address.scope);
+}
+
+/** The scopes in which a row with this id was deleted for good. */
+export async function scopesThatDeleted(db: Db, { table, id }: Omit<RowAddress, 'scope'>) {
+  const tombstones = await db
     .selectFrom('tombstones')
-    .select('isFinal')
-    .where((where) => where.and({ scope, table, id }))
-    .executeTakeFirst();
-  return tombstone?.isFinal ?? false;
+    .select('scope')
+    .where((where) => where.and({ id, table, isFinal: true }))
+    .execute();
+  return tombstones.map(({ scope }) => scope);
 }
 
 async function bury(

@@ -1,9 +1,16 @@
-import { MAX_NOTE_LENGTH, msBetween, SECOND_MS, type Instant, type Session } from '@focus/domain';
+import {
+  boardScope,
+  MAX_NOTE_LENGTH,
+  msBetween,
+  SECOND_MS,
+  type Instant,
+  type Session,
+} from '@focus/domain';
 
 import { isOwner, requireInWorkspace } from '../billing/ownership.ts';
 import type { Db } from '../db/connect.ts';
 import { notAllowed } from '../http/refusal.ts';
-import { findRow } from '../sync/rows.ts';
+import { findRow, isDeleted } from '../sync/rows.ts';
 
 type Work = Pick<Session, 'workspaceId' | 'userId' | 'projectId' | 'boardId' | 'cardId'>;
 
@@ -37,6 +44,8 @@ export async function requireRightToRecord(db: Db, work: Work): Promise<void> {
   if (standing.is === 'stranger') throw notAllowed('You are not on any board of this project.');
 
   const board = work.boardId ? await findRow(db, 'boards', work.boardId) : undefined;
+  if (!board && (await isBoardDeleted(db, work))) return;
+
   const card = work.cardId ? await findRow(db, 'cards', work.cardId) : undefined;
   if (
     (board && board.workspaceId !== work.workspaceId) ||
@@ -44,6 +53,11 @@ export async function requireRightToRecord(db: Db, work: Work): Promise<void> {
   ) {
     throw notAllowed('That card belongs to another business.');
   }
+}
+
+/** Its cards went with it, so any card that has one of their ids now is another. */
+async function isBoardDeleted(db: Db, { boardId: id }: Work): Promise<boolean> {
+  return id !== null && isDeleted(db, { table: 'boards', id, scope: boardScope(id) });
 }
 
 /** Time that arrives after its author's removal is kept up to the removal, as non-billable. */

@@ -10,9 +10,8 @@ export async function afterSessionWrite(
 ): Promise<void> {
   if (after && !before) await addPerson(tx, after);
 
-  for (const cardId of new Set([before?.cardId, after?.cardId])) {
-    if (cardId) await updateCardTotal(tx, cardId);
-  }
+  if (before) await updateCardTotal(tx, before);
+  if (after && after.cardId !== before?.cardId) await updateCardTotal(tx, after);
 }
 
 /** The row that names a person to the workspace's owners, and opens their time scope to readers. */
@@ -28,9 +27,11 @@ export async function addPerson(
     await insertRows(tx, 'people', [{ id, workspaceId, userId, displayName: user.displayName }]);
 }
 
-async function updateCardTotal(tx: SyncTransaction, cardId: string): Promise<void> {
+async function updateCardTotal(tx: SyncTransaction, { boardId, cardId }: Session): Promise<void> {
+  if (!cardId) return;
+
   const card = await findRow(tx.db, 'cards', cardId);
-  if (!card) return;
+  if (card?.boardId !== boardId) return;
 
   // The card can be purged while this waits for the lock.
   await tx.lock([boardScope(card.boardId)]);

@@ -126,3 +126,11 @@ test('a change of an unknown schema version asks for an update', async () => {
 
   expect(reply).toMatchObject({ status: 426, body: { message: 'Update the app' } });
 });
+
+test('creating a row again with fields of the wrong shape is refused', async () => {
+  const { person, card } = await aPersonWithBoard();
+
+  const result = await person.push([creating('cards', { ...card, tags: [{ toString: 1 }] })]);
+
+  expect(result.status).toBe('refused');
+});

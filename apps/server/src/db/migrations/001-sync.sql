@@ -20,7 +20,7 @@ create table tombstones (
   id uuid not null,
   version bigint not null,
   "isFinal" boolean not null,
-  primary key (scope, "table", id)
+  primary key (id, "table", scope)
 );
 create index on tombstones (scope, version);
 
