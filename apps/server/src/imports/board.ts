@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { boardScope, DEFAULT_SHELF_DAYS, type Board, type ImportedBoard } from '@focus/domain';
 
-import { notAllowed } from '../http/refusal.ts';
+import { invalid, notAllowed } from '../http/refusal.ts';
 import { addMember } from '../members/add-member.ts';
 import { roleOn } from '../members/roles.ts';
 import { findRow, insertRows, updateRows } from '../sync/rows.ts';
@@ -66,6 +66,8 @@ async function addBoard(context: ImportContext, { sourceId, name }: ImportedBoar
 
 async function findOrAddColumns(context: ImportContext, boardId: string, imported: ImportedBoard) {
   const identities = imported.columns.map((column) => identityOnBoard(boardId, column));
+  if (new Set(identities).size < identities.length) throw invalid('Two lists have the same id.');
+
   const knownIds = await recallRows(context, 'columns', identities);
 
   const columns = imported.columns.map(({ sourceId, name, position }) => {

@@ -1,6 +1,7 @@
 import { boardScope } from '@focus/domain';
 
 import { deleteCardParts } from '../boards/trash.ts';
+import { withdrawBoardInvitations } from '../members/withdraw-invitations.ts';
 import { deleteRows } from '../sync/rows.ts';
 import { lockBoardAsAdmin } from './board.ts';
 import type { ImportContext } from './import-record.ts';
@@ -30,6 +31,7 @@ export async function removeEmptyBoard(context: ImportContext): Promise<void> {
     const cards = context.db.selectFrom('cards').select('id').where('boardId', '=', boardId);
     if (!board || (await cards.limit(1).executeTakeFirst())) continue;
 
+    await withdrawBoardInvitations(context, boardId);
     await tellReadersOf(context, [boardScope(boardId)]);
     await deleteRows(context, 'boards', [board]);
     await archiveUndoneProjects(context, [board.projectId]);

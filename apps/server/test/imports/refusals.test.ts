@@ -110,3 +110,21 @@ test('a device cannot write an import’s record itself', async () => {
 
   expect(result.status).toBe('refused');
 });
+
+test('a board with the same list twice is refused', async () => {
+  const board = { ...BODIES.cards.board, columns: [COLUMN, COLUMN] };
+
+  const reply = await (await anImporter()).send('cards', { board });
+
+  expect(reply.body.message).toBe('Two lists have the same id.');
+});
+
+test('undoing a board takes back the invitations to it', async () => {
+  const [importer, theo] = [await anImporter(), await anApiPerson(server)];
+  const { boardId: teamId } = (await importer.send('cards')).body;
+  await importer.call('/api/invitations/send', { teamId, role: 'member', email: theo.email });
+
+  await importer.send('undo');
+
+  expect(await theo.rows('received_invitations')).toEqual([]);
+});

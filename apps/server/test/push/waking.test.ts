@@ -105,3 +105,13 @@ test.each([
 
   expect(await holdersOf(token)).toHaveLength(count);
 });
+
+test('a phone that registers several tokens at once gets no error', async () => {
+  const phone = await anApiPerson(server);
+  const register = () =>
+    phone.call('/api/push/token', { token: `ExpoPushToken[${randomUUID()}]`, platform: 'ios' });
+
+  const replies = await Promise.all(Array.from({ length: 8 }, register));
+
+  expect(replies.map(({ status }) => status)).toEqual(Array(8).fill(200));
+});
