@@ -25,14 +25,18 @@ export function listPasskeys(db: Db, userId: string): Promise<SavedPasskey[]> {
     .execute();
 }
 
+function requireRoomBeside(saved: SavedPasskey[]): void {
+  if (saved.length >= MAX_PASSKEYS) {
+    throw invalid(`An account can have ${MAX_PASSKEYS} passkeys. Remove one first.`);
+  }
+}
+
 export async function passkeyCreationOptions(
   services: Services,
   userId: string,
 ): Promise<PasskeyCreationOptions> {
   const saved = await listPasskeys(services.db, userId);
-  if (saved.length >= MAX_PASSKEYS) {
-    throw invalid(`An account can have ${MAX_PASSKEYS} passkeys. Remove one first.`);
-  }
+  requireRoomBeside(saved);
 
   const { email, displayName } = await services.db
     .selectFrom('users')
@@ -59,6 +63,7 @@ export async function passkeyCreationOptions(
 export async function addPasskey(services: Services, caller: Caller, passkey: NewPasskey) {
   const { db, now } = services;
   const { id, publicKey, counter } = await verifyRegistration(services, caller.userId, passkey);
+  requireRoomBeside(await listPasskeys(db, caller.userId));
   const name = db.selectFrom('devices').select('name').where('id', '=', caller.deviceId);
 
   await db

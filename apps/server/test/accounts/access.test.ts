@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { A_PHONE, anApiPerson, post } from '../api-person.ts';
 import { serverForFile } from '../server-for-file.ts';
 import { minutes } from '../test-clock.ts';
+import { aTestCertificate, attested } from './test-attestation.ts';
 import { createTestAuthenticator } from './test-authenticator.ts';
 
 const FINGERPRINT = Array(32).fill('FA').join(':');
@@ -74,6 +75,36 @@ describe('signing in with a passkey', () => {
     await server.advance(minutes(5));
 
     expect((await signIn(proof)).status).toBe(400);
+  });
+});
+
+describe('adding a passkey', () => {
+  const aPasskeyFor = async (person, authenticator = createTestAuthenticator()) =>
+    authenticator.create(await creationOptions(person));
+
+  test.each([
+    ['its own key is taken', undefined, 200],
+    ['a certificate is refused', aTestCertificate(), 400],
+  ])('one that vouches for itself with %s', async (_case, certified, status) => {
+    const mara = await anApiPerson(server);
+    const authenticator = createTestAuthenticator();
+    const passkey = attested(await aPasskeyFor(mara, authenticator), certified ?? authenticator);
+
+    const reply = await mara.call('/api/account/passkeys', passkey);
+
+    expect(reply.status).toBe(status);
+  });
+
+  test('the twenty-first is refused, even if it was begun when there was room', async () => {
+    const mara = await anApiPerson(server);
+    const [last, ...twenty] = await Promise.all(
+      Array.from({ length: 21 }, () => aPasskeyFor(mara)),
+    );
+    for (const passkey of twenty) await mara.call('/api/account/passkeys', passkey);
+
+    const reply = await mara.call('/api/account/passkeys', last);
+
+    expect(reply.body.message).toBe('An account can have 20 passkeys. Remove one first.');
   });
 });
 

@@ -17,6 +17,8 @@ export function createTestAuthenticator({ origin = 'http://localhost' } = {}) {
   const header = (rpId, flags) => Buffer.concat([sha256(rpId), Buffer.of(flags), Buffer.alloc(4)]);
 
   return {
+    privateKey,
+
     async create({ challenge, rp }) {
       const { x, y } = publicKey.export({ format: 'jwk' });
       const authData = Buffer.concat([
