@@ -34,6 +34,7 @@ const Config = z.object({
   HOURLY_CODES_PER_ADDRESS: Limit.default(10),
   DAILY_GUESSES_PER_ADDRESS: Limit.default(30),
   HOURLY_SIGN_IN_REQUESTS_PER_SOURCE: Limit.default(120),
+  DAILY_MAILS_PER_SOURCE: Limit.default(1000),
 
   APP_ID: z.string().default('com.example.focustimerinvoicing'),
   APPLE_TEAM_ID: z

@@ -6,12 +6,12 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { afterAll, describe, expect, test } from 'vitest';
-import WebSocket from 'ws';
 
 import { anEmail } from './addresses.ts';
 import { anApiBoard, anApiPerson, post, updating } from './api-person.ts';
 import { startMainProcess } from './main-process.ts';
 import { prepareSurroundings } from './surroundings.ts';
+import { aSocket } from './test-socket.ts';
 
 const { settings, inbox, database, remove } = await prepareSurroundings({
   HOURLY_CODES_PER_ADDRESS: '2',
@@ -29,17 +29,6 @@ afterAll(async () => {
   await Promise.all(processes.map(({ stop }) => stop()));
   await remove();
 });
-
-async function aSocket(server, { accessToken }) {
-  const socket = new WebSocket(`${server.url}/api/sync/live`);
-  const messages = [];
-  socket.on('message', (data) => messages.push(String(data)));
-
-  await once(socket, 'open');
-  socket.send(JSON.stringify({ accessToken }));
-  await once(socket, 'message');
-  return { messages, closeCode: once(socket, 'close').then(([code]) => code) };
-}
 
 const healthOf = ({ url }) =>
   fetch(`${url}/healthz`).then(

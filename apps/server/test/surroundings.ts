@@ -29,6 +29,7 @@ export async function prepareSurroundings(overrides = {}) {
       HOURLY_CODES_PER_ADDRESS: '100000',
       DAILY_GUESSES_PER_ADDRESS: '100000',
       HOURLY_SIGN_IN_REQUESTS_PER_SOURCE: '100000',
+      DAILY_MAILS_PER_SOURCE: '100000',
       ...overrides,
     },
     database: {

@@ -33,6 +33,15 @@ describe('an admin', () => {
     );
   });
 
+  test('sees why an invitation’s email failed', async () => {
+    await (await anAdmin()).showMembers();
+    await world.server.refuseMail(550, 'No such user');
+
+    await sendInvite(anEmail());
+
+    expect(await screen.findByText(/not delivered.+550 No such user/)).toBeVisible();
+  });
+
   test('is told of a malformed address, which stays as typed', async () => {
     await (await anAdmin()).showMembers();
 

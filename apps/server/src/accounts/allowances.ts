@@ -20,14 +20,22 @@ export interface Allowance {
   message: string;
 }
 
+export interface MailSender {
+  userId: string;
+  /** Accounts cost nothing, so all those that send from one network also share an allowance. */
+  source: Allowance;
+}
+
 /** Call this in the transaction that queues the mail: if that fails, nothing is used up. */
-export function takeMailAllowance(
+export async function takeMailAllowance(
   tx: { db: Db; now: Instant },
-  { userId, kind, count }: { userId: string; kind: MailKind; count: number },
+  { userId, source, kind, count }: MailSender & { kind: MailKind; count: number },
 ): Promise<void> {
   const limit = MAILS_PER_DAY[kind];
   const message = `You can send ${limit} ${kind} emails a day.`;
-  return takeAllowance(tx, { kind, holder: userId, limit, periodMs: DAY_MS, message }, count);
+
+  await takeAllowance(tx, { kind, holder: userId, limit, periodMs: DAY_MS, message }, count);
+  await takeAllowance(tx, source, count);
 }
 
 /** Counts in one statement, so the limit holds across processes and parallel requests. */

@@ -1,8 +1,9 @@
-import type { Member, User } from '@focus/domain';
+import type { User } from '@focus/domain';
 
 import { releaseOwner } from '../billing/release-owner.ts';
-import { addMember } from '../members/add-member.ts';
+import { passBoardToAnOwner } from '../members/pass-board.ts';
 import { releaseMember } from '../members/release-member.ts';
+import { hasAdmin } from '../members/roles.ts';
 import { deleteRows, updateRows } from '../sync/rows.ts';
 import type { SyncTransaction } from '../sync/transaction.ts';
 
@@ -23,7 +24,7 @@ export async function leaveWorkspaces(tx: SyncTransaction, user: User): Promise<
   for (const seat of seats) {
     await releaseMember(tx, seat);
     await deleteRows(tx, 'members', [seat]);
-    await keepAnAdmin(tx, seat);
+    if (!(await hasAdmin(tx, seat.boardId))) await passBoardToAnOwner(tx, seat.boardId);
   }
 
   const people = await tx.db
@@ -32,26 +33,4 @@ export async function leaveWorkspaces(tx: SyncTransaction, user: User): Promise<
     .where('userId', '=', user.id)
     .execute();
   await updateRows(tx, 'people', people, { displayName: 'Former member' });
-}
-
-/** A board with no admin left passes to the workspace's longest-standing owner. */
-async function keepAnAdmin(tx: SyncTransaction, { boardId }: Member): Promise<void> {
-  const members = await tx.db
-    .selectFrom('members')
-    .selectAll()
-    .where('boardId', '=', boardId)
-    .execute();
-  if (members.some(({ role }) => role === 'admin')) return;
-
-  const { userId } = await tx.db
-    .selectFrom('owners')
-    .innerJoin('boards', 'boards.workspaceId', 'owners.workspaceId')
-    .select('userId')
-    .where('boards.id', '=', boardId)
-    .orderBy('joinedAt')
-    .executeTakeFirstOrThrow();
-
-  const seat = members.find((member) => member.userId === userId);
-  if (seat) await updateRows(tx, 'members', [seat], { role: 'admin' });
-  else await addMember(tx, { boardId, userId, role: 'admin' });
 }

@@ -17,6 +17,19 @@ export function limitRequestsFrom(services: Services, request: Pick<FastifyReque
   });
 }
 
+export function mailAllowanceOfSource(
+  services: Services,
+  request: Pick<FastifyRequest, 'ip'>,
+): Allowance {
+  return {
+    kind: 'mail',
+    holder: keyedHash(services, normalizeIP(request.ip)),
+    limit: services.config.DAILY_MAILS_PER_SOURCE,
+    periodMs: DAY_MS,
+    message: 'Too many emails were sent from this network.',
+  };
+}
+
 export function limitCodesFor(services: Services, email: string) {
   return take(services, email, {
     kind: 'code',

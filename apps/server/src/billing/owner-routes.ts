@@ -3,6 +3,7 @@ import { billingScope, OwnerRemoval, userScope } from '@focus/domain';
 import { authenticate } from '../accounts/authenticate.ts';
 import type { App } from '../http/create-http-app.ts';
 import { notAllowed } from '../http/refusal.ts';
+import { passBoardToAnOwner } from '../members/pass-board.ts';
 import type { Services } from '../services.ts';
 import { findRow } from '../sync/rows.ts';
 import { transact, type SyncTransaction } from '../sync/transaction.ts';
@@ -36,7 +37,21 @@ async function removeOwner(tx: SyncTransaction, { workspaceId, userId }: OwnerRe
   if (owners.length === 1) throw notAllowed('A business needs an owner. Add another one first.');
 
   await releaseOwner(tx, leaving);
+  await passOnBoards(tx, leaving);
   await ensureAWorkspace(tx, userId);
+}
+
+/** They stay on their boards and can go on billing time there, so an owner must be able to end that. */
+async function passOnBoards(tx: SyncTransaction, { workspaceId, userId }: OwnerRemoval) {
+  const seats = await tx.db
+    .selectFrom('members')
+    .innerJoin('boards', 'boards.id', 'members.boardId')
+    .select('boardId')
+    .where('workspaceId', '=', workspaceId)
+    .where('userId', '=', userId)
+    .execute();
+
+  for (const { boardId } of seats) await passBoardToAnOwner(tx, boardId);
 }
 
 /** Everyone owns a workspace, so that a new board or client always has somewhere to go. */

@@ -1,18 +1,13 @@
 import type { Delivery } from '@focus/domain';
-import { z } from 'zod';
 
 import type { Job } from '../jobs/job-queue.ts';
+import { explainMailFailure } from '../mail/mail-failure.ts';
 import type { Services } from '../services.ts';
 import { findRow, updateRows } from '../sync/rows.ts';
 import { transact } from '../sync/transaction.ts';
 import { composeInvoiceMail } from './invoice-mail.ts';
 
 type Outcome = Pick<Delivery, 'state' | 'reason'>;
-
-const MAX_ANSWER_LENGTH = 300;
-
-/** The errors that nodemailer throws when the mail server has answered. */
-const SmtpRefusal = z.object({ responseCode: z.number(), response: z.string() });
 
 /** The tries span at least eight hours. */
 export const deliverInvoice: Job<{ deliveryId: string }> = {
@@ -27,7 +22,7 @@ export const deliverInvoice: Job<{ deliveryId: string }> = {
     try {
       ({ rejected } = await services.mailer.send(await composeInvoiceMail(services, delivery)));
     } catch (error) {
-      const { reason, isFinal } = explain(error);
+      const { reason, isFinal } = explainMailFailure(error);
       await record(services, delivery, { state: isFinal || isLast ? 'failed' : 'queued', reason });
       if (isFinal) return;
       throw error;
@@ -35,17 +30,6 @@ export const deliverInvoice: Job<{ deliveryId: string }> = {
     await record(services, delivery, outcomeOf(delivery, rejected));
   },
 };
-
-/** In SMTP, a code from 500 up is a no that trying again will not change. */
-function explain(error: unknown): { reason: string; isFinal: boolean } {
-  const { data: refusal } = SmtpRefusal.safeParse(error);
-  if (!refusal) return { reason: 'It could not be handed to the mail server.', isFinal: false };
-
-  return {
-    reason: `The mail server answered: ${refusal.response.slice(0, MAX_ANSWER_LENGTH)}`,
-    isFinal: refusal.responseCode >= 500,
-  };
-}
 
 /** The mail server can take the seller's copy and still refuse the client's address. */
 function outcomeOf({ recipient }: Delivery, rejected: string[]): Outcome {

@@ -8,6 +8,7 @@ import {
   type IssueRequest,
 } from '@focus/domain';
 
+import type { MailSender } from '../accounts/allowances.ts';
 import type { Db } from '../db/connect.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
@@ -22,14 +23,14 @@ import { readFullDraft, type FullDraft } from './read-draft.ts';
 import { queueDelivery } from './send-invoice.ts';
 import { takeNextNumber } from './take-next-number.ts';
 
-type Issuing = IssueRequest & { userId: string; draftId: string };
+type Issuing = IssueRequest & MailSender & { draftId: string };
 
 /**
  * Turns a draft into the invoice with the same id, whole or not at all. The PDF is made inside
  * the transaction, so a number is never taken for an invoice that cannot be printed.
  */
 export async function issueInvoice(services: Services, printer: PdfPrinter, request: Issuing) {
-  const { userId, seen, email } = request;
+  const { userId, source, seen, email } = request;
   const workspaceId = (await draftToIssue(services.db, request))?.workspaceId;
   if (!workspaceId) return;
 
@@ -48,7 +49,7 @@ export async function issueInvoice(services: Services, printer: PdfPrinter, requ
     await deleteRows(tx, 'drafts', [draft]);
     await insertRows(tx, 'invoices', [invoice]);
     await updateRows(tx, 'sessions', full.priced.billedWork, { invoiceId: invoice.id });
-    if (email) await queueDelivery(tx, invoice, { userId, sequence: 1, email });
+    if (email) await queueDelivery(tx, invoice, { userId, source, sequence: 1, email });
 
     const pdf = await printer.print(printedPageOf(invoice, full));
     await services.files.write(invoicePdfKey(invoice), pdf);

@@ -1,6 +1,8 @@
-import { Id, IssueRequest, PDF_TYPE, SendInvoiceRequest, type } from '@focus/domain';
+import { HOUR_MS, Id, IssueRequest, PDF_TYPE, SendInvoiceRequest, type } from '@focus/domain';
 
+import { takeAllowance } from '../accounts/allowances.ts';
 import { authenticate } from '../accounts/authenticate.ts';
+import { mailAllowanceOfSource } from '../accounts/sign-in-limits.ts';
 import type { App } from '../http/create-http-app.ts';
 import type { Services } from '../services.ts';
 import { issueInvoice } from './issue-invoice.ts';
@@ -13,6 +15,14 @@ import { voidInvoice } from './void-invoice.ts';
 
 const params = type({ id: Id });
 
+/** Everyone's PDFs wait in one line. */
+const PREVIEWS = {
+  kind: 'preview',
+  limit: 300,
+  periodMs: HOUR_MS,
+  message: 'That is too many previews for one hour.',
+};
+
 export function invoiceRoutes(app: App, services: Services): void {
   const printer = createPdfPrinter();
   app.addHook('onClose', () => printer.stop());
@@ -20,13 +30,15 @@ export function invoiceRoutes(app: App, services: Services): void {
   app.get('/api/drafts/:id/pdf', { schema: { params } }, async (request, reply) => {
     const { userId } = await authenticate(services, request);
     const draft = await requireOwned({ ...services, userId }, 'drafts', request.params.id);
+    await takeAllowance({ db: services.db, now: services.now() }, { ...PREVIEWS, holder: userId });
     return reply.type(PDF_TYPE).send(await previewDraft(services, printer, draft));
   });
 
   app.post('/api/drafts/:id/issue', { schema: { params, body: IssueRequest } }, async (request) => {
     const { userId } = await authenticate(services, request);
     const { seen, email } = request.body;
-    await issueInvoice(services, printer, { userId, draftId: request.params.id, seen, email });
+    const sender = { userId, source: mailAllowanceOfSource(services, request) };
+    await issueInvoice(services, printer, { ...sender, draftId: request.params.id, seen, email });
     return {};
   });
 
@@ -42,7 +54,8 @@ export function invoiceRoutes(app: App, services: Services): void {
     async (request) => {
       const { userId } = await authenticate(services, request);
       const { sequence, email } = request.body;
-      await sendInvoice(services, { userId, invoiceId: request.params.id, sequence, email });
+      const sender = { userId, source: mailAllowanceOfSource(services, request) };
+      await sendInvoice(services, { ...sender, invoiceId: request.params.id, sequence, email });
       return {};
     },
   );

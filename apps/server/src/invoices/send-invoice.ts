@@ -1,6 +1,6 @@
 import { derivedId, type Invoice, type SendInvoiceRequest } from '@focus/domain';
 
-import { takeMailAllowance } from '../accounts/allowances.ts';
+import { takeMailAllowance, type MailSender } from '../accounts/allowances.ts';
 import type { Db } from '../db/connect.ts';
 import { notSignedIn, Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
@@ -9,7 +9,7 @@ import type { SyncTransaction } from '../sync/transaction.ts';
 import { deliverInvoice } from './deliver-invoice.ts';
 import { withLockedInvoice } from './owned-rows.ts';
 
-type Sending = SendInvoiceRequest & { userId: string };
+type Sending = SendInvoiceRequest & MailSender;
 
 export function sendInvoice(services: Services, request: Sending & { invoiceId: string }) {
   return withLockedInvoice(services, request, async (tx, invoice) => {
@@ -37,14 +37,17 @@ export function sendInvoice(services: Services, request: Sending & { invoiceId: 
 export async function queueDelivery(
   tx: SyncTransaction,
   { id: invoiceId, workspaceId }: Invoice,
-  { userId, sequence, email }: Sending,
+  { userId, source, sequence, email }: Sending,
 ): Promise<void> {
   const { kind, recipient, ccEmails, message } = email;
-  await takeMailAllowance(tx, { userId, kind: 'invoice', count: 1 + ccEmails.length });
-
   const workspace = await findRow(tx.db, 'workspaces', workspaceId);
   const sender = await findRow(tx.db, 'users', userId);
   if (!sender) throw notSignedIn();
+
+  // Nobody has proved the business's address, so its copy counts as mail to someone else.
+  const replyTo = workspace?.email ?? sender.email;
+  const count = 1 + ccEmails.length + (replyTo === sender.email ? 0 : 1);
+  await takeMailAllowance(tx, { userId, source, kind: 'invoice', count });
 
   const id = derivedId('delivery', invoiceId, String(sequence));
   await insertRows(tx, 'deliveries', [
@@ -57,7 +60,7 @@ export async function queueDelivery(
       recipient,
       ccEmails,
       message,
-      replyTo: workspace?.email ?? sender.email,
+      replyTo,
       state: 'queued',
       reason: null,
       changedAt: tx.now,

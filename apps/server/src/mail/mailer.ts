@@ -31,9 +31,15 @@ export function createSmtpMailer(config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>)
         socketTimeout: 60 * SECOND_MS,
       });
 
-      const from = { name: senderName, address: config.MAIL_FROM };
-      const { rejected } = await transport.sendMail({ ...mail, from });
+      const from = { name: asPlainHeader(senderName), address: config.MAIL_FROM };
+      const subject = asPlainHeader(mail.subject);
+      const { rejected } = await transport.sendMail({ ...mail, from, subject });
       return { rejected };
     },
   };
+}
+
+/** Mail apps decode whatever reads as `=?charset?B?…?=`, and nodemailer passes that on as it is. */
+function asPlainHeader(text: string): string {
+  return text.replaceAll('=?', '= ?');
 }

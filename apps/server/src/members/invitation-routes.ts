@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { InvitationAnswer, InvitationKey, InvitationRequest, userScope } from '@focus/domain';
 
-import { takeMailAllowance } from '../accounts/allowances.ts';
+import { takeMailAllowance, type MailSender } from '../accounts/allowances.ts';
 import { authenticate } from '../accounts/authenticate.ts';
+import { mailAllowanceOfSource } from '../accounts/sign-in-limits.ts';
 import type { App } from '../http/create-http-app.ts';
 import { invalid, Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
@@ -17,7 +18,8 @@ import { closeInvitations } from './withdraw-invitations.ts';
 export function invitationRoutes(app: App, services: Services): void {
   app.post('/api/invitations/send', { schema: { body: InvitationRequest } }, async (request) => {
     const { userId } = await authenticate(services, request);
-    await transact(services, [], (tx) => send(tx, userId, request.body));
+    const sender = { userId, source: mailAllowanceOfSource(services, request) };
+    await transact(services, [], (tx) => send(tx, sender, request.body));
     return {};
   });
 
@@ -34,7 +36,11 @@ export function invitationRoutes(app: App, services: Services): void {
   });
 }
 
-async function send(tx: SyncTransaction, userId: string, request: InvitationRequest) {
+async function send(
+  tx: SyncTransaction,
+  { userId, source }: MailSender,
+  request: InvitationRequest,
+) {
   const { teamId, role, email } = request;
   const team = teamOf(request);
 
@@ -49,14 +55,17 @@ async function send(tx: SyncTransaction, userId: string, request: InvitationRequ
   await team.requireInviter({ db: tx.db, userId });
   const { emails } = await team.describe(tx.db);
   if (emails.includes(email)) throw invalid('That person has already joined.');
-  await takeMailAllowance(tx, { userId, kind: 'invitation', count: 1 });
+  await takeMailAllowance(tx, { userId, source, kind: 'invitation', count: 1 });
 
   const key = { id: randomUUID(), teamId, role };
-  const invitation = { ...key, email, invitedBy: userId, invitedAt: tx.now };
+  const invitation = { ...key, email, invitedBy: userId, invitedAt: tx.now, mailFailure: null };
   await closeInvitations(tx, team.invitationTable, { teamId, email });
   await insertRows(tx, team.invitationTable, [invitation]);
 
-  if (invitee) await deliverInvitation(tx, invitation, invitee.id);
+  // The account can be deleted while this waits for its lock.
+  if (invitee && (await findRow(tx.db, 'users', invitee.id))) {
+    await deliverInvitation(tx, invitation, invitee.id);
+  }
   await tx.enqueue({ job: mailInvitation, data: key });
 }
 

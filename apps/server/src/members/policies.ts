@@ -7,7 +7,8 @@ import { findRow } from '../sync/rows.ts';
 import { memberRow } from './add-member.ts';
 import { grantProjectAccess } from './project-access.ts';
 import { releaseMember } from './release-member.ts';
-import { requireAdmin } from './roles.ts';
+import { hasAdmin, requireAdmin } from './roles.ts';
+import { closeInvitations } from './withdraw-invitations.ts';
 
 export const memberPolicies: Policies = {
   members: {
@@ -20,6 +21,12 @@ export const memberPolicies: Policies = {
     async afterWrite(context, { before, after }) {
       if (before) await requireAnAdmin(context, before.boardId);
       else if (after) await grantProjectAccess(context, after.boardId);
+
+      // An invitation to another address of their own would make them an admin again.
+      if (after?.role === 'member') {
+        const { boardId: teamId, userId: invitedBy } = after;
+        await closeInvitations(context, 'board_invitations', { teamId, invitedBy });
+      }
     },
   },
 };
@@ -36,14 +43,4 @@ async function seatFounder(context: WriteContext, { boardId }: Member): Promise<
 
 async function requireAnAdmin(context: WriteContext, boardId: string): Promise<void> {
   if (!(await hasAdmin(context, boardId))) throw notAllowed(BOARD_NEEDS_AN_ADMIN);
-}
-
-async function hasAdmin({ db }: WriteContext, boardId: string): Promise<boolean> {
-  const admin = await db
-    .selectFrom('members')
-    .select('id')
-    .where('boardId', '=', boardId)
-    .where('role', '=', 'admin')
-    .executeTakeFirst();
-  return admin !== undefined;
 }

@@ -23,3 +23,13 @@ export async function requireMember(who: Who, boardId: string): Promise<void> {
 export async function requireAdmin(who: Who, boardId: string): Promise<void> {
   if ((await roleOn(who, boardId)) !== 'admin') throw notAllowed('Only a board admin can do that.');
 }
+
+export async function hasAdmin({ db }: { db: Db }, boardId: string): Promise<boolean> {
+  const admin = await db
+    .selectFrom('members')
+    .select('id')
+    .where('boardId', '=', boardId)
+    .where('role', '=', 'admin')
+    .executeTakeFirst();
+  return admin !== undefined;
+}

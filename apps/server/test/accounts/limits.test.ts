@@ -4,10 +4,9 @@ import { once } from 'node:events';
 import { describe, expect, test } from 'vitest';
 import WebSocket from 'ws';
 
-import { takeMailAllowance } from '../../src/accounts/allowances.ts';
-import { transact } from '../../src/sync/transaction.ts';
 import { anEmail, latestCode } from '../addresses.ts';
 import { A_PHONE, post } from '../api-person.ts';
+import { spendMailAllowance } from './mail-allowance.ts';
 import { serverForFile } from '../server-for-file.ts';
 import { hours, minutes } from '../test-clock.ts';
 
@@ -17,6 +16,7 @@ const server = await serverForFile({
     HOURLY_CODES_PER_ADDRESS: '3',
     DAILY_GUESSES_PER_ADDRESS: '6',
     HOURLY_SIGN_IN_REQUESTS_PER_SOURCE: '2',
+    DAILY_MAILS_PER_SOURCE: '101',
   },
 });
 
@@ -101,10 +101,8 @@ describe('by source', () => {
 });
 
 describe('of mail to other people', () => {
-  const invite = (userId, count) =>
-    transact(server.services, [], (tx) =>
-      takeMailAllowance(tx, { userId, kind: 'invitation', count }),
-    );
+  const invite = (userId, count, ip = aSource()) =>
+    spendMailAllowance(server, { userId, ip, kind: 'invitation', count });
 
   test('the invitation after a hundred in a day is refused', async () => {
     const userId = randomUUID();
@@ -120,6 +118,34 @@ describe('of mail to other people', () => {
     await expect(invite(userId, 101)).rejects.toThrow();
 
     await expect(invite(userId, 100)).resolves.toBeUndefined();
+  });
+
+  test('a new account on the same network brings no new allowance', async () => {
+    const [email, source] = [anEmail(), aSource()];
+    await invite(randomUUID(), 100, source);
+    await invite(randomUUID(), 1, source);
+    await askForCode(email);
+    const { accessToken } = (await guess(email, await latestCode(server, email))).body;
+    const call = (path, body) =>
+      post(server, path, body, { ...from(source), authorization: `Bearer ${accessToken}` });
+    const [billing] = (await call('/api/sync/pull', { epoch: null, cursors: {} })).body.pages;
+    const teamId = billing.rows.workspaces[0].id;
+
+    const reply = await call('/api/invitations/send', { teamId, role: 'owner', email: anEmail() });
+
+    expect(reply.body.message).toMatch(/^Too many emails were sent from this network/);
+  });
+
+  test('a name or subject that looks encoded is not decoded', async () => {
+    const to = anEmail();
+    const text = '=?utf-8?B?QmFuaw==?=';
+
+    await server.services.mailer.send({ to, senderName: text, subject: text, text });
+
+    const [mail] = server.mailsTo(to);
+    expect([mail.subject, mail.from.value[0].name]).toEqual(
+      Array(2).fill('= ?utf-8?B?QmFuaw== ?='),
+    );
   });
 
   test('a line break in a name or subject starts no header', async () => {

@@ -26,14 +26,22 @@ export async function takeMailServerDown({ services }) {
   return bringUp;
 }
 
-/** Brings forward the try that the job queue has planned, which goes by the database's clock. */
-export async function retryDelivery({ services }, deliveryId: string, { isLast = false } = {}) {
-  const bringForward = sql`
+/**
+ * Brings forward the try that the job queue has planned, which goes by the database's clock.
+ * `beforehand` runs between the failed try and that one.
+ */
+export async function retryJob({ services }, { job, data, isLast = false, beforehand = () => {} }) {
+  const isPlanned = sql`state = 'retry' and data @> ${data}`;
+  const planned = sql`select id from pgboss.job where ${isPlanned}`;
+  await expect.poll(async () => (await planned.execute(services.db)).rows).toHaveLength(1);
+  beforehand();
+
+  await sql`
     update pgboss.job
     set start_after = now(), retry_count = case when ${isLast} then retry_limit - 1 else retry_count end
-    where state = 'retry' and data ->> 'deliveryId' = ${deliveryId}
-    returning id`;
-
-  await expect.poll(async () => (await bringForward.execute(services.db)).rows).toHaveLength(1);
-  services.jobs.wake(deliverInvoice.name);
+    where ${isPlanned}`.execute(services.db);
+  services.jobs.wake(job.name);
 }
+
+export const retryDelivery = (server, deliveryId: string, options?) =>
+  retryJob(server, { job: deliverInvoice, data: { deliveryId }, ...options });

@@ -1,7 +1,7 @@
 import { memberId } from '@focus/domain';
 import { describe, expect, test } from 'vitest';
 
-import { takeMailAllowance } from '../../src/accounts/allowances.ts';
+import { spendMailAllowance } from '../accounts/mail-allowance.ts';
 import { anEmail } from '../addresses.ts';
 import { anApiBoard, anApiPerson, creating, deleting, updating } from '../api-person.ts';
 import { serverForFile } from '../server-for-file.ts';
@@ -85,10 +85,7 @@ describe('invitations', () => {
 
   test("an invitation past the day's allowance is refused", async () => {
     const { mara, invite } = await maraAndTheo();
-    await takeMailAllowance(
-      { db: server.services.db, now: server.services.now() },
-      { userId: mara.userId, kind: 'invitation', count: 100 },
-    );
+    await spendMailAllowance(server, { userId: mara.userId, kind: 'invitation', count: 100 });
 
     expect((await invite(mara, anEmail())).status).toBe(429);
   });
@@ -161,6 +158,15 @@ describe('invitations', () => {
     expect(await mara.rows('board_invitations')).toMatchObject([{ invitedBy: mara.userId }]);
   });
 
+  test("a demoted admin's invitations go too", async () => {
+    const { mara, theo, theoSeat, invite } = await maraAndTheo('admin');
+    await invite(theo, anEmail(), 'admin');
+
+    await mara.push([updating('members', theoSeat, { role: 'member' })]);
+
+    expect(await mara.rows('board_invitations')).toEqual([]);
+  });
+
   test("a removed owner's invitations go with them, and others' stay", async () => {
     const { mara, theo, invite } = await maraAndTheo('owner');
     await invite(theo, anEmail(), 'owner');
@@ -206,6 +212,15 @@ describe('roles', () => {
 
     const workspace = (await theo.rows('workspaces')).find(({ id }) => id === mara.workspaceId);
     expect(workspace.email).toBeNull();
+  });
+
+  test('a removed owner can be taken off a board that only they were on', async () => {
+    const { mara, theo, member: maraSeat } = await maraAndTheo('owner');
+    await removeOwner(theo, mara, mara.workspaceId);
+
+    await theo.push([deleting('members', maraSeat)]);
+
+    expect(await mara.rows('boards')).toEqual([]);
   });
 
   test('a workspace keeps an owner when both leave at once', async () => {

@@ -24,11 +24,13 @@ export const Invitation = type({
   email: Email,
   invitedBy: Id,
   invitedAt: Instant,
+  /** Why its email failed for good. The invitation works without the email. */
+  mailFailure: 'string | null',
 });
 export type Invitation = typeof Invitation.infer;
 
 /** The invitee's copy, with the same id. They cannot read the team yet, so it describes the team. */
-export const ReceivedInvitation = Invitation.omit('email', 'invitedBy').and({
+export const ReceivedInvitation = Invitation.pick('id', 'teamId', 'role', 'invitedAt').and({
   userId: Id,
   teamName: 'string',
   teamSize: 'number.integer',

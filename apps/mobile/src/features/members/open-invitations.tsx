@@ -11,6 +11,7 @@ import { useTimeZone } from '../../data/use-now';
 import { MenuSheet } from '../../ui/menu-sheet';
 import { RowGroup, Section } from '../../ui/panel';
 import { IconTile, LinkRow, Row } from '../../ui/row';
+import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toasts';
 import { ROLE_LABELS } from './roles';
 
@@ -36,7 +37,7 @@ export function OpenInvitations({
 }
 
 function InvitationRow({ invitation, mayManage }: { invitation: Invitation; mayManage: boolean }) {
-  const { email, role, invitedAt } = invitation;
+  const { email, role, invitedAt, mailFailure } = invitation;
   const invitedOn = useFormat().day(dayOf(invitedAt, useTimeZone()));
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
@@ -48,7 +49,13 @@ function InvitationRow({ invitation, mayManage }: { invitation: Invitation; mayM
 
   const content = {
     title: email,
-    subtitle: `${ROLE_LABELS[role]} · invited ${invitedOn}`,
+    subtitle: mailFailure ? (
+      <Text variant="meta" color="danger">
+        The email was not delivered. {mailFailure}
+      </Text>
+    ) : (
+      `${ROLE_LABELS[role]} · invited ${invitedOn}`
+    ),
     leading: <IconTile glyph={Mail} />,
   };
   if (!mayManage) return <Row {...content} />;

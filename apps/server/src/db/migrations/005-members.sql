@@ -26,6 +26,7 @@ create table board_invitations (
   email text not null,
   "invitedBy" uuid not null references users,
   "invitedAt" timestamptz not null,
+  "mailFailure" text,
   unique (email, "teamId")
 );
 

@@ -17,7 +17,8 @@ export const members = [
       role text not null,
       email text not null,
       invitedBy text not null,
-      invitedAt text not null
+      invitedAt text not null,
+      mailFailure text
     )`,
   ),
 
