@@ -31,7 +31,7 @@ async function aDraftOf(person) {
     manualLines: [
       { id: randomUUID(), kind: 'item', description: 'Fee', quantity: '1', rate: '10' },
     ],
-    rewordedTasks: {},
+    rewordedTasks: [],
     leftOutTasks: [],
     createdAt: TEST_START,
   };
