@@ -51,12 +51,12 @@ export function formatMoney(amount: Decimal, currency: string, locale: string): 
   const fractionLength = digits.length - whole.length;
 
   // Hermes formats only floats. So Intl lays out a number of the same shape, and the exact
-  // digits take the place of its own.
+  // digits take the place of its own, which on iOS can be of any script despite `numberingSystem`.
   const shape = (Big(amount).lt(0) ? -1 : 1) * 10 ** (whole.length - 1);
   let next = 0;
   return currencyFormat(locale, currency, fractionLength)
     .format(shape)
-    .replace(/\d/g, () => digits.charAt(next++));
+    .replace(/\p{Nd}/gu, () => digits.charAt(next++));
 }
 
 const currencyFormats = new Map<string, Intl.NumberFormat>();

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import {
   billableHours,
@@ -45,6 +45,15 @@ test.each([
   ['123456789012345678.91', 'USD', 'en-US', '$123,456,789,012,345,678.91'],
 ])('%s %s reads in %s as %s', (amount, currency, locale, text) => {
   expect(formatMoney(amount, currency, locale)).toBe(text);
+});
+
+test('an amount keeps its digits where Intl ignores the numbering system, as on an iPhone', () => {
+  const { NumberFormat } = Intl;
+  vi.spyOn(Intl, 'NumberFormat').mockImplementationOnce(function (locale, options) {
+    return new NumberFormat(locale, { ...options, numberingSystem: undefined });
+  });
+
+  expect(formatMoney('1234.56', 'INR', 'mr-IN')).toBe('₹1,234.56');
 });
 
 test.each([
