@@ -42,6 +42,7 @@ export const timerConfig: FeatureConfig = ({ assets }) => ({
         },
       },
     ],
+    '@focus/mobile/config/with-restart-receiver.mts',
   ],
   permissions: [
     'android.permission.POST_NOTIFICATIONS',

@@ -47,6 +47,17 @@ describe('the Android project', () => {
     ]);
   });
 
+  test('has a receiver that starts a release build after a restart', () => {
+    const release = 'android/app/src/release';
+
+    expect(readGenerated(`${release}/AndroidManifest.xml`)).toMatch(
+      /"focustimer\.timer\.RestartReceiver".*BOOT_COMPLETED/s,
+    );
+    expect(readGenerated(`${release}/java/RestartReceiver.kt`)).toMatch(
+      /^package focustimer\.timer\n.*class RestartReceiver /s,
+    );
+  });
+
   test('has the icon that the notification names', () => {
     expect(
       readGenerated('android/app/src/main/res/drawable-xxhdpi/notification_icon.png'),
