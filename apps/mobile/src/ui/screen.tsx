@@ -1,20 +1,17 @@
 import { Stack } from 'expo-router';
 import { createContext, use, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HStack } from './layout';
-import { READABLE_WIDTH, space, typeScale } from './tokens';
+import { FixedBody, ScrollingBody } from './screen-body';
+import { space, typeScale } from './tokens';
 import { usePageTitle } from './use-page-title';
 
 /** What the navigator around a screen adds to it. */
 export const ScreenFrame = createContext<{ isAboveTabs: boolean; status?: ReactNode }>({
   isAboveTabs: false,
 });
-
-/** Room for a field's error and the footer's button between the field and the keyboard. */
-const KEYBOARD_CLEARANCE = 120;
 
 interface Props {
   title: string;
@@ -37,13 +34,14 @@ export function Screen({
   children,
 }: Props) {
   const { isAboveTabs, status } = use(ScreenFrame);
+  const Body = scroll ? ScrollingBody : FixedBody;
   usePageTitle(title);
 
   const { left, right, bottom } = useSafeAreaInsets();
   const safeArea = { marginLeft: left, marginRight: right, marginBottom: isAboveTabs ? 0 : bottom };
 
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={[styles.fill, safeArea]}>
+    <View style={[styles.fill, safeArea]}>
       <Stack.Screen
         options={{
           title,
@@ -53,28 +51,24 @@ export function Screen({
             : undefined,
         }}
       />
-      {scroll ? (
-        <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
-          contentInsetAdjustmentBehavior="automatic"
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.readable, styles.content]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
-      {status}
-      {footer ? <View style={[styles.readable, styles.footer]}>{footer}</View> : null}
-    </KeyboardAvoidingView>
+      <Body status={status} footer={footer}>
+        {children}
+      </Body>
+    </View>
   );
 }
+
+/** From iOS 26 the system blurs what scrolls under a header, and a background hides a large title. */
+const HAS_GLASS_HEADERS = parseInt(String(Platform.Version), 10) >= 26;
 
 /** Only iOS has a title that shrinks as the content scrolls. */
 const LARGE_TITLE =
   Platform.OS === 'ios'
-    ? { headerLargeTitleEnabled: true, headerTransparent: true, headerStyle: {} }
+    ? {
+        headerLargeTitleEnabled: true,
+        headerTransparent: true,
+        ...(HAS_GLASS_HEADERS && { headerStyle: {} }),
+      }
     : {
         headerTitleStyle: {
           fontSize: typeScale.amount.fontSize,
@@ -84,14 +78,6 @@ const LARGE_TITLE =
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  readable: {
-    width: '100%',
-    maxWidth: READABLE_WIDTH,
-    alignSelf: 'center',
-    paddingHorizontal: space.gutter,
-  },
-  content: { flexGrow: 1, gap: space.gutter, paddingTop: space.xs, paddingBottom: space.gutter },
-  footer: { gap: space.sm, paddingTop: space.sm, paddingBottom: space.md },
   // Native headers bring their own margin.
   headerActions: { marginRight: Platform.OS === 'web' ? space.sm : 0 },
 });
