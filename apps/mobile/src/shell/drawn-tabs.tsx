@@ -1,4 +1,5 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../ui/icon';
 import { useColors, useIsWide } from '../ui/theme';
@@ -8,11 +9,14 @@ import { TABS } from './tab-list';
 export function DrawnTabs() {
   const colors = useColors();
   const isWide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
 
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
+        // Beside a sidebar, no tab bar keeps the content clear of the system's own.
+        sceneStyle: { paddingBottom: isWide ? bottom : 0 },
         tabBarPosition: isWide ? 'left' : 'bottom',
         tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
         tabBarActiveTintColor: colors.accent,

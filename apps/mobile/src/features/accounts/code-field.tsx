@@ -45,7 +45,6 @@ export function CodeField({
         <TextInput
           aria-label="Six-digit code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
           value={value}
@@ -76,7 +75,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: 0,
   },
   next: { borderWidth: 2, borderColor: colors.accent },
-  // iOS ignores touches on a view that is any fainter.
+  // iOS ignores touches on a view that is any fainter, and Android offers no Paste without a caret.
   input: {
     position: 'absolute',
     width: '100%',

@@ -1,6 +1,7 @@
 import { controlTimer } from '@focus/client';
 import { timerFaceOf, type RunLog } from '@focus/domain';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '../../data/use-action';
 import { HStack } from '../../ui/layout';
@@ -28,6 +29,7 @@ const BY_STATUS = {
 export function TimerBar() {
   const timer = useCurrentTimer();
   const act = useAction(controlTimer);
+  const { left, right } = useSafeAreaInsets();
   if (!timer) return null;
 
   const { log, state } = timer;
@@ -37,19 +39,21 @@ export function TimerBar() {
   const Glyph = CONTROL_GLYPHS[control];
 
   return (
-    <View style={styles.margins}>
-      <HStack style={styles.bar}>
-        <Touchable accessibilityHint="Opens the timer" onPress={openTimer} style={styles.summary}>
-          <TickingRing log={log} />
-          <Text variant="callout" weight="medium" numberOfLines={1} style={styles.title}>
-            {title}
-          </Text>
-          {state.status !== 'finished' && <TickingDigits log={log} />}
-        </Touchable>
-        <Touchable aria-label={label} onPress={() => act(control)} style={styles.control}>
-          <Glyph aria-hidden size={18} color={colors.text} fill={colors.text} />
-        </Touchable>
-      </HStack>
+    <View style={{ marginLeft: left, marginRight: right }}>
+      <View style={styles.margins}>
+        <HStack style={styles.bar}>
+          <Touchable accessibilityHint="Opens the timer" onPress={openTimer} style={styles.summary}>
+            <TickingRing log={log} />
+            <Text variant="callout" weight="medium" numberOfLines={1} style={styles.title}>
+              {title}
+            </Text>
+            {state.status !== 'finished' && <TickingDigits log={log} />}
+          </Touchable>
+          <Touchable aria-label={label} onPress={() => act(control)} style={styles.control}>
+            <Glyph aria-hidden size={18} color={colors.text} fill={colors.text} />
+          </Touchable>
+        </HStack>
+      </View>
     </View>
   );
 }
