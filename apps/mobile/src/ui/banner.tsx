@@ -8,6 +8,7 @@ import { Text } from './text';
 import { useColors } from './theme';
 import { radius, space, tones, TOUCH_TARGET, type Tone } from './tokens';
 import { Touchable } from './touchable';
+import { useSpokenError } from './use-spoken-error';
 
 /** Something that the user should know, and perhaps what to do about it. */
 export function Banner({
@@ -23,6 +24,7 @@ export function Banner({
 }) {
   const { strong, soft } = tones[tone];
   const backgroundColor = useColors()[soft];
+  useSpokenError(tone === 'danger' ? message : undefined);
 
   return (
     <HStack gap="sm" style={[styles.banner, { backgroundColor }]}>

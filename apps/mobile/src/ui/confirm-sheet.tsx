@@ -31,6 +31,7 @@ export function ConfirmSheet({
 }) {
   return (
     <Sheet
+      overlay
       title={title}
       onClose={onClose}
       footer={

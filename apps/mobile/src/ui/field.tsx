@@ -4,6 +4,7 @@ import { HStack, VStack } from './layout';
 import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
+import { useSpokenError } from './use-spoken-error';
 
 export interface FieldProps {
   label: string;
@@ -22,6 +23,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }) {
   const note = error ?? hint;
+  useSpokenError(error);
 
   return (
     <VStack gap="sm">

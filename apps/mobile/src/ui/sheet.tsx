@@ -1,11 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import {
-  GestureDetector,
-  GestureHandlerRootView,
-  usePanGesture,
-} from 'react-native-gesture-handler';
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +9,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { IconButton } from './button';
 import { HStack } from './layout';
+import { SheetScrollView } from './sheet-scroll-view';
+import { SheetWindow, type SheetWindowProps } from './sheet-window';
 import { Text } from './text';
 import { makeStyles, useIsWide } from './theme';
 import { radius, space } from './tokens';
@@ -21,21 +19,25 @@ const RISE_DISTANCE = 48;
 const DISMISS_DISTANCE = 96;
 const SETTLE = { duration: 180 };
 
-export interface SheetProps {
-  title: string;
-  /** Called for a tap outside, a swipe down, the close button and Android's back button. */
-  onClose: () => void;
+export interface SheetProps extends SheetWindowProps {
   footer?: ReactNode;
   /** False where the content scrolls by itself. */
   scroll?: boolean;
-  children?: ReactNode;
 }
 
 /**
  * Open for as long as it is rendered. To open one sheet over another, render it among the first
  * one's children: iOS presents only one sheet from each parent.
  */
-export function Sheet({ title, onClose, footer, scroll = true, children }: SheetProps) {
+export function Sheet(props: SheetProps) {
+  return (
+    <SheetWindow {...props}>
+      <SheetPanel {...props} />
+    </SheetWindow>
+  );
+}
+
+function SheetPanel({ title, onClose, footer, scroll = true, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -50,63 +52,47 @@ export function Sheet({ title, onClose, footer, scroll = true, children }: Sheet
       offset.set(withTiming(0, SETTLE));
     },
   });
+  useEffect(() => offset.set(withTiming(0, SETTLE)), [offset]);
 
-  // The system does not animate it, so that iOS can show the next sheet as this one goes.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onShow={() => offset.set(withTiming(0, SETTLE))}
-      onRequestClose={onClose}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
     >
-      <GestureHandlerRootView style={styles.scrim}>
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + space.xl }]}
-        >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          <Animated.View
-            style={[
-              styles.sheet,
-              isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
-              followOffset,
-            ]}
-          >
-            <GestureDetector gesture={swipe}>
-              <View collapsable={false}>
-                <View style={styles.grabber} />
-                <HStack spread style={styles.header}>
-                  <Text role="heading" variant="title" numberOfLines={3}>
-                    {title}
-                  </Text>
-                  <IconButton label="Close" icon={X} onPress={onClose} />
-                </HStack>
-              </View>
-            </GestureDetector>
-            {scroll ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              children
-            )}
-            {footer ? <View style={styles.footer}>{footer}</View> : null}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[
+          styles.sheet,
+          isWide ? styles.wideSheet : { paddingBottom: insets.bottom },
+          followOffset,
+        ]}
+      >
+        <GestureDetector gesture={swipe}>
+          <View collapsable={false}>
+            <View style={styles.grabber} />
+            <HStack spread style={styles.header}>
+              <Text role="heading" variant="title" numberOfLines={3}>
+                {title}
+              </Text>
+              <IconButton label="Close" icon={X} onPress={onClose} />
+            </HStack>
+          </View>
+        </GestureDetector>
+        {scroll ? <SheetScrollView>{children}</SheetScrollView> : children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
   wideStage: { justifyContent: 'center' },
   sheet: {
     flexShrink: 1,
@@ -126,11 +112,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.outline,
   },
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingVertical: space.xs },
-  content: {
-    gap: space.gutter,
-    paddingHorizontal: space.gutter,
-    paddingTop: space.xs,
-    paddingBottom: space.gutter,
-  },
   footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
 }));

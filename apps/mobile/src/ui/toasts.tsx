@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@focus/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { useId, useLayoutEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
+import { createStore, useStore } from 'zustand';
 
 import { Button } from './button';
 import { Icon } from './icon';
@@ -11,8 +13,35 @@ import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 
-export function Toasts() {
-  return <Toaster position="top-center" />;
+/** The open sheets that draw toasts, from back to front. Only the one in front does. */
+const sheetIds = createStore<string[]>(() => []);
+
+export function Toasts({ sheetId }: { sheetId?: string }) {
+  const isInFront = useStore(sheetIds, (ids) => ids.at(-1) === sheetId);
+  const Overlay = Platform.OS === 'ios' ? ToastOverlay : undefined;
+
+  return isInFront && <Toaster position="top-center" ToasterOverlayWrapper={Overlay} />;
+}
+
+/** On Android a sheet is a window of its own, which covers the app's toasts. */
+export function SheetToasts() {
+  const sheetId = useId();
+
+  useLayoutEffect(() => {
+    sheetIds.setState((ids) => [...ids, sheetId], true);
+    return () => sheetIds.setState((ids) => ids.filter((id) => id !== sheetId), true);
+  }, [sheetId]);
+
+  return <Toasts sheetId={sheetId} />;
+}
+
+/** The library's own overlay hides the rest of the app from VoiceOver while a toast shows. */
+function ToastOverlay({ children }: { children: ReactNode }) {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
 }
 
 export function showToast(message: string): void {

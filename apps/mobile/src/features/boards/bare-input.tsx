@@ -4,6 +4,7 @@ import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { space, TOUCH_TARGET, typeScale, type ColorName } from '../../ui/tokens';
+import { useSpokenError } from '../../ui/use-spoken-error';
 
 /** For a title: it wraps, but Return ends the edit. The web knows only `blurOnSubmit`. */
 export const WRAPPING_LINE = {
@@ -41,6 +42,7 @@ export function BareInput({
 }) {
   const colors = useColors();
   const paddingVertical = (TOUCH_TARGET - typeScale[variant].lineHeight) / 2;
+  useSpokenError(error);
 
   return (
     <View style={styles.area}>

@@ -59,6 +59,7 @@ function RealEndSheet({ log, onClose }: { log: RunLog; onClose: () => void }) {
 
   return (
     <FormSheet
+      overlay
       title="When did you finish?"
       isDirty={form.formState.isDirty}
       onClose={onClose}
