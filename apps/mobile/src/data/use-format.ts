@@ -37,6 +37,13 @@ const DAY_NAMES = new Map([
   [1, 'Tomorrow'],
 ]);
 
+/** On iOS, Hermes ignores an `hourCycle` that comes with a `timeStyle`. */
+const CLOCKS = {
+  h23: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+  h12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  ofLocale: { timeStyle: 'short' },
+} as const;
+
 /** Making a format costs far more than using one. */
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 
@@ -59,8 +66,8 @@ export function createFormat(locale: Locale, timeZone: string) {
   const money = (amount: Decimal, currency: string) => formatMoney(amount, currency, locale.tag);
   const decimal = (value: Decimal) => value.replace('.', locale.decimalMark);
 
-  const hourCycle = locale.uses24Hours ? 'h23' : 'h12';
-  const clock = locale.uses24Hours === null ? {} : ({ hourCycle } as const);
+  const phoneClock = locale.uses24Hours ? CLOCKS.h23 : CLOCKS.h12;
+  const clock = locale.uses24Hours === null ? CLOCKS.ofLocale : phoneClock;
 
   return {
     day,
@@ -70,8 +77,7 @@ export function createFormat(locale: Locale, timeZone: string) {
     dayAt: (instant: Instant, style?: DayStyle) => day(dayOf(instant, timeZone), style),
     range: ({ from, to }: DayRange) =>
       from === to ? day(to, 'withYear') : `${dayNear(from, to)} – ${day(to, 'withYear')}`,
-    time: (instant: Instant) =>
-      formatDate(locale, instant, { timeStyle: 'short', timeZone, ...clock }),
+    time: (instant: Instant) => formatDate(locale, instant, { ...clock, timeZone }),
 
     money,
     perHour: (rate: Decimal, currency: string) => `${money(rate, currency)}/h`,
