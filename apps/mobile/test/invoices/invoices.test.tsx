@@ -124,6 +124,17 @@ describe('a draft', () => {
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
+  test('whose sending fails comes back with the message that was typed', async () => {
+    const { device } = await showDraft();
+    await press('Send');
+    await fillIn('Message', 'Thank you');
+    await goOffline(device);
+
+    await press('Send email');
+
+    expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Thank you');
+  });
+
   test('with its only task left out says that there is nothing to bill', async () => {
     await showDraft();
 

@@ -59,6 +59,7 @@ export function DraftFooter({ view, issue }: { view: DraftView; issue: IssueDraf
           label="Send"
           icon={Send}
           grow
+          busy={issue.isBusy}
           disabled={obstacle !== undefined}
           onPress={() => onceNamed(() => setIsSending(true))}
         />
@@ -76,7 +77,8 @@ export function DraftFooter({ view, issue }: { view: DraftView; issue: IssueDraf
           title="Send invoice"
           note={`This issues it for ${format.money(priced.total, priced.currency)} and marks its time as billed. It can then be voided, but not edited.`}
           recipient={client.billingEmail}
-          isBusy={issue.isBusy}
+          // Issuing closes the screen, and iOS cannot close a sheet and its screen at once.
+          isHidden={issue.isBusy}
           onSend={(email) => issue.run(view, email)}
           onShare={() => issue.run(view, null)}
           onClose={() => setIsSending(false)}

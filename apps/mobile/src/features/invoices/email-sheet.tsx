@@ -16,7 +16,9 @@ interface Props {
   recipient: string | null;
   /** An earlier email, whose copies and message are offered again. */
   earlier?: InvoiceEmail;
-  isBusy: boolean;
+  isBusy?: boolean;
+  /** Takes it off the screen, and keeps what was typed. */
+  isHidden?: boolean;
   onSend: (email: InvoiceEmail) => unknown;
   onShare?: () => unknown;
   onClose: () => void;
@@ -28,6 +30,7 @@ export function EmailSheet({
   recipient,
   earlier,
   isBusy,
+  isHidden,
   onSend,
   onShare,
   onClose,
@@ -41,6 +44,7 @@ export function EmailSheet({
       message: earlier?.message ?? '',
     },
   });
+  if (isHidden) return null;
 
   return (
     <FormSheet
@@ -50,14 +54,7 @@ export function EmailSheet({
       footer={
         <HStack gap="sm" wrap>
           {onShare && (
-            <Button
-              label="Share"
-              icon={Share}
-              variant="neutral"
-              grow
-              disabled={isBusy}
-              onPress={onShare}
-            />
+            <Button label="Share" icon={Share} variant="neutral" grow onPress={onShare} />
           )}
           <Button
             label="Send email"

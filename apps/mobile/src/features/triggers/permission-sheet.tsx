@@ -32,13 +32,16 @@ export function PermissionSheet({
     await onAnswer(await health.hasPermission(dataType));
   });
 
+  // It goes before the system's sheet comes, since iOS cannot close two at once.
+  if (ask.isBusy) return null;
+
   return (
     <Sheet
       title={`This trigger reads your ${name}`}
       onClose={onClose}
       footer={
         <>
-          <Button label="Continue" busy={ask.isBusy} onPress={ask.run} />
+          <Button label="Continue" onPress={ask.run} />
           <Button label="Read the privacy page" variant="plain" small onPress={openPrivacyPage} />
         </>
       }
