@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { runExpo } from './expo.ts';
+import { APP_DIR, runExpo } from './expo.ts';
 
 /** The project's own files in a production bundle, as its source maps list them. */
 async function bundledFiles(platform: string) {
@@ -30,18 +30,15 @@ async function bundledFiles(platform: string) {
     .filter((file) => !file.includes('node_modules'));
 }
 
-describe.each([
-  ['android', 'token-store.ts'],
-  ['ios', 'token-store.ts'],
-  ['web', 'token-store.web.ts'],
-])('the %s bundle', (platform, tokenStore) => {
+describe.each(['android', 'ios', 'web'])('the %s bundle', (platform) => {
   let files: string[];
   beforeAll(async () => {
     files = await bundledFiles(platform);
   });
 
-  test("holds the routes, the sync engine and the platform's own adapters", () => {
-    const expected = ['src/app/sign-in.tsx', 'client/src/sync/sync.ts', `platform/${tokenStore}`];
+  test('holds the routes, the sync engine and every file written for the platform', () => {
+    const ownFiles = globSync(`src/**/*.${platform}.{ts,tsx}`, { cwd: APP_DIR });
+    const expected = ['src/app/sign-in.tsx', 'client/src/sync/sync.ts', ...ownFiles];
 
     expect(expected.filter((end) => !files.some((file) => file.endsWith(end)))).toEqual([]);
   });

@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-const APP_DIR = path.join(import.meta.dirname, '../..');
+export const APP_DIR = path.join(import.meta.dirname, '../..');
 
 export const EXPO_DIR = path.dirname(createRequire(import.meta.url).resolve('expo/package.json'));
 
