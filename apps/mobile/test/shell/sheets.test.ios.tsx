@@ -30,8 +30,9 @@ test('a sheet that an overlay opens is not a modal, which would lie under it', a
 test("VoiceOver's escape gesture closes a sheet", async () => {
   const onClose = jest.fn();
   await showInApp(<Sheet title="Filter" onClose={onClose} />);
+  const [panel] = screen.container.queryAll((node) => 'onAccessibilityEscape' in node.props);
 
-  await fireEvent(screen.getByText('Filter'), 'accessibilityEscape');
+  await fireEvent(panel, 'accessibilityEscape');
 
   expect(onClose).toHaveBeenCalled();
 });
