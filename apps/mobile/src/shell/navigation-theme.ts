@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from 'expo-router';
 
 import { useColors, useScheme } from '../ui/theme';
+import { stackHeader } from './stack-header';
 
 export function useNavigationTheme(): Theme {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -23,6 +24,7 @@ export function useStackOptions() {
   const colors = useColors();
 
   return {
+    header: stackHeader,
     headerShadowVisible: false,
     headerTransparent: false,
     headerStyle: { backgroundColor: colors.background },
