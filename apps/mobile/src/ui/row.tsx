@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 
 import { Icon, type Glyph } from './icon';
-import { VStack } from './layout';
+import { HStack, VStack } from './layout';
 import { Text } from './text';
 import { makeStyles, useColors } from './theme';
 import { palettes, radius, space, type ColorName } from './tokens';
@@ -24,25 +24,27 @@ export function Row({ title, subtitle, color, leading, trailing }: RowContent) {
   return (
     <View style={styles.row}>
       {leading}
-      <VStack grow gap="xs">
-        <Text weight="medium" color={color} numberOfLines={2}>
-          {title}
-        </Text>
-        {typeof subtitle === 'string' ? (
-          <Text variant="meta" color="textMuted">
-            {subtitle}
+      <HStack grow wrap style={styles.content}>
+        <VStack gap="xs" style={styles.words}>
+          <Text weight="medium" color={color} numberOfLines={2}>
+            {title}
+          </Text>
+          {typeof subtitle === 'string' ? (
+            <Text variant="meta" color="textMuted">
+              {subtitle}
+            </Text>
+          ) : (
+            subtitle
+          )}
+        </VStack>
+        {typeof trailing === 'string' ? (
+          <Text color="textSecondary" tabular numberOfLines={1} style={styles.value}>
+            {trailing}
           </Text>
         ) : (
-          subtitle
+          trailing && <HStack gap="md">{trailing}</HStack>
         )}
-      </VStack>
-      {typeof trailing === 'string' ? (
-        <Text color="textSecondary" tabular numberOfLines={1} style={styles.value}>
-          {trailing}
-        </Text>
-      ) : (
-        trailing
-      )}
+      </HStack>
     </View>
   );
 }
@@ -125,7 +127,10 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: 10,
   },
-  value: { maxWidth: '55%' },
+  content: { justifyContent: 'flex-end', columnGap: space.md, rowGap: space.xs },
+  // What would leave the words less than this, such as a large amount, moves under them.
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 112 },
+  value: { maxWidth: '100%' },
   link: { flexDirection: 'row', alignItems: 'center' },
   chevron: { marginLeft: -space.sm, marginRight: space.md },
   tile: {

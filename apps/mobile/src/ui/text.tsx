@@ -30,7 +30,8 @@ export function Text({
       {...props}
       style={[
         typeScale[variant],
-        { color: colors[color], flexShrink: tabular ? 0 : 1 },
+        // Without a least width, a browser lets one long word push the text out of its row.
+        { color: colors[color], flexShrink: tabular ? 0 : 1, minWidth: 0 },
         weight && { fontWeight: WEIGHTS[weight] },
         tabular && { fontVariant: ['tabular-nums'] },
         centered && { textAlign: 'center' },
