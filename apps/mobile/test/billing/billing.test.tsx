@@ -148,6 +148,17 @@ describe('projects', () => {
     expect(await screen.findByText('This reprices 2h 30m of unbilled time.')).toBeVisible();
   });
 
+  test("changing a board's client says how much unbilled time it repriced", async () => {
+    const { app, device, boardId } = await aFreelancer();
+    await createClient(device, { name: 'Tin Heron', currency: 'EUR', defaultRate: '110' });
+    await show(app, `/board/${boardId}/settings`);
+
+    await press('Client: Paper Otter');
+    await press(/Tin Heron/, 'radio');
+
+    expect(await screen.findByText('Repriced 2h 30m of unbilled time')).toBeOnTheScreen();
+  });
+
   test('a new project can be given a new client on the way', async () => {
     const app = await aSignedInApp();
     await show(app, '/more/projects');
@@ -155,7 +166,6 @@ describe('projects', () => {
     await press('Add project');
     await fillIn('Project name', 'Workshops');
     await press('Client: No client');
-    await press('New client');
     await fillIn('Client name', 'Tin Heron');
     await fillIn('Hourly rate', '110');
     await press('Save client');

@@ -27,7 +27,14 @@ export function ClientsScreen() {
     <Screen
       title="Clients and rates"
       scroll={clients?.length === 0}
-      footer={<Button label="Add client" icon={Plus} onPress={() => router.push('/client/new')} />}
+      footer={
+        <Button
+          label="Add client"
+          icon={Plus}
+          variant={clients?.length === 0 ? 'primary' : 'soft'}
+          onPress={() => router.push('/client/new')}
+        />
+      }
     >
       {clients?.length === 0 && (
         <EmptyState

@@ -19,7 +19,14 @@ export function ProjectsScreen() {
     <Screen
       title="Projects"
       scroll={projects?.length === 0}
-      footer={<Button label="Add project" icon={Plus} onPress={() => setIsAdding(true)} />}
+      footer={
+        <Button
+          label="Add project"
+          icon={Plus}
+          variant={projects?.length === 0 ? 'primary' : 'soft'}
+          onPress={() => setIsAdding(true)}
+        />
+      }
     >
       {projects?.length === 0 && (
         <EmptyState

@@ -1,3 +1,4 @@
+import { clientList } from '@focus/client';
 import {
   CLIENT_DEFAULTS,
   clientForm,
@@ -10,6 +11,7 @@ import { useForm } from 'react-hook-form';
 
 import { useAdapters } from '../../data/app-context';
 import { useFormat } from '../../data/use-format';
+import { useQuery } from '../../data/use-query';
 
 export type ClientForm = ReturnType<typeof useClientForm>;
 
@@ -19,7 +21,9 @@ export function useClientForm(client?: ClientDetails) {
   const format = useFormat();
   const [schema] = useState(() => clientForm(locale.decimalMark));
 
-  const currency = locale.currency ?? CLIENT_DEFAULTS.currency;
+  // A browser does not tell its currency.
+  const otherClient = useQuery(clientList())?.[0];
+  const currency = locale.currency ?? otherClient?.currency ?? CLIENT_DEFAULTS.currency;
   const details = client ?? { ...CLIENT_DEFAULTS, name: '', currency };
 
   return useForm<ClientFormValues, unknown, ClientDetails>({
