@@ -1,10 +1,12 @@
 import { invoiceById, invoiceFile, type InvoiceView } from '@focus/client';
+import { isAwaitingPayment } from '@focus/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Share from 'lucide-react-native/icons/share';
 
 import { useToday } from '../../data/use-now';
 import { useQuery } from '../../data/use-query';
 import { useShareFile } from '../../data/use-share-file';
+import { Banner } from '../../ui/banner';
 import { IconButton } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen } from '../../ui/screen';
@@ -44,6 +46,9 @@ function InvoiceDetail({ invoice }: { invoice: InvoiceView }) {
       footer={<InvoiceFooter invoice={invoice} />}
     >
       {invoice.status === 'overdue' && <OverdueBanner invoice={invoice} />}
+      {isAwaitingPayment(invoice.status) && invoice.deliveries.at(-1)?.state === 'failed' && (
+        <Banner tone="danger" message="The last email did not go out. You can resend it below." />
+      )}
       <InvoiceSummary invoice={invoice} />
       <InvoiceProgress invoice={invoice} />
       {invoice.payments.length > 0 && <PaymentList invoice={invoice} />}
