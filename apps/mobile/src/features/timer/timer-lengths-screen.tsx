@@ -3,7 +3,6 @@ import { problemWith, TimerSettings } from '@focus/domain';
 
 import { useAction } from '../../data/use-action';
 import { useQuery } from '../../data/use-query';
-import { Panel } from '../../ui/panel';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -14,8 +13,11 @@ export function TimerLengthsScreen() {
 
   return (
     <Screen title="Timer lengths">
+      <Text variant="callout" color="textSecondary">
+        Changes save as you type, and apply on all your devices from the next focus on.
+      </Text>
       {settings && (
-        <Panel padded>
+        <>
           <LengthField settings={settings} name="focusMin" label="Focus, in minutes" />
           <LengthField settings={settings} name="shortBreakMin" label="Short break, in minutes" />
           <LengthField settings={settings} name="longBreakMin" label="Long break, in minutes" />
@@ -24,11 +26,8 @@ export function TimerLengthsScreen() {
             name="longBreakEvery"
             label="Cycles before a long break"
           />
-        </Panel>
+        </>
       )}
-      <Text variant="callout" color="textMuted">
-        Changes save as you type, and apply on all your devices from the next focus on.
-      </Text>
     </Screen>
   );
 }
