@@ -1,4 +1,4 @@
-import type { Change } from '@focus/domain';
+import type { Change, Fields, Write } from '@focus/domain';
 
 import type { Device } from '../device.ts';
 import { query } from '../store/query.ts';
@@ -57,9 +57,19 @@ export function dismissRefusedChange(device: Device, changeId: string): Promise<
 
 function typedTextsIn({ writes }: Change): string[] {
   const texts = writes
-    .flatMap((write) => (write.op === 'delete' ? [] : Object.entries(write.fields)))
+    .flatMap(objectsIn)
+    .flatMap((object) => Object.entries(object))
     .flatMap(([field, value]) =>
       TYPED_FIELD.test(field) && typeof value === 'string' && value ? [value] : [],
     );
   return [...new Set(texts)];
+}
+
+/** The write's fields, and what it adds to a set, such as a draft's manual line. */
+function objectsIn(write: Write): Fields[] {
+  if (write.op === 'delete') return [];
+  if (write.op === 'create') return [write.fields];
+
+  const added = write.setEdits.filter((edit) => edit.isPresent).map((edit) => edit.item);
+  return [write.fields, ...added.filter((item) => typeof item !== 'string')];
 }

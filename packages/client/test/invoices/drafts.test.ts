@@ -12,11 +12,13 @@ import {
   editClient,
   editDraft,
   readyToBill,
+  refusedChanges,
   rewordTask,
   saveManualLine,
   setDraftClient,
   setDraftPeriod,
   setTaskLeftOut,
+  update,
 } from '../../src/index.ts';
 import { aBoardWithCard } from '../builders.ts';
 import { accountOf, goOffline, goOnline, rowsOf, syncAll } from '../test-device.ts';
@@ -180,6 +182,16 @@ describe('a draft', () => {
     await setDraftClient(device, draftId, abroad.clientId);
 
     expect((await device.read(draftById(draftId))).draft.taxKind).toBe('reverseCharge');
+  });
+
+  test('keeps the wording of a refused manual line readable', async () => {
+    const { device, draftId } = await aDraft(await aDevice());
+    const toUnknownClient = { clientId: device.newId(), manualLines: [anItem(device)] };
+
+    await device.change('Edit invoice lines', [update('drafts', draftId, toUnknownClient)]);
+    await device.sync.now();
+
+    expect(await device.read(refusedChanges())).toMatchObject([{ typedTexts: ['Typeface'] }]);
   });
 
   test('leaves a left-out task ready to bill once it is issued', async () => {
