@@ -1,6 +1,7 @@
 import { anEmail } from '@focus/server/test/addresses';
 
 import { openDevice } from '../src/index.ts';
+import { aBoardWithCard } from './builders.ts';
 import { accountOf, createTestAdapters, signInAs } from './test-device.ts';
 
 /** A server and the devices that talk to it. Screen tests use it too. */
@@ -20,6 +21,15 @@ export function createWorld(server) {
     return device;
   }
 
+  /** The device of a new person who has been put on the owner's board. */
+  async function aTeammate(owner, boardId: string, { name = 'theo', role = 'member' } = {}) {
+    const teammate = await aDevice({ name });
+    await owner.sync.now();
+    await server.addMember({ boardId, userId: accountOf(teammate).userId, role });
+    await Promise.all([owner.sync.now(), teammate.sync.now()]);
+    return teammate;
+  }
+
   return {
     server,
     devices,
@@ -28,13 +38,13 @@ export function createWorld(server) {
     anotherDeviceOf: (device, overrides = {}) =>
       aDevice({ email: accountOf(device).email, ...overrides }),
 
-    /** The device of a new person who has been put on the owner's board. */
-    async aTeammate(owner, boardId: string, { name = 'theo', role = 'member' } = {}) {
-      const teammate = await aDevice({ name });
-      await owner.sync.now();
-      await server.addMember({ boardId, userId: accountOf(teammate).userId, role });
-      await Promise.all([owner.sync.now(), teammate.sync.now()]);
-      return teammate;
+    aTeammate,
+
+    /** Mara's board with one card, and Theo on it. */
+    async aTeam(role = 'member') {
+      const mara = await aDevice();
+      const board = await aBoardWithCard(mara);
+      return { mara, theo: await aTeammate(mara, board.boardId, { role }), ...board };
     },
 
     /** Ends the app's process and starts it again on the same storage. */

@@ -36,10 +36,8 @@ async function tablesHolding(...texts: string[]) {
 }
 
 /** Mara's board. Theo is on it, and each has an hour recorded and a timer running. */
-async function aTeam(role = 'member') {
-  const mara = await world.aDevice();
-  const board = await aBoardWithCard(mara);
-  const theo = await world.aTeammate(mara, board.boardId, { role });
+async function aTeamAtWork(role = 'member') {
+  const { mara, theo, ...board } = await world.aTeam(role);
 
   for (const device of [mara, theo]) {
     await addEntry(device, {
@@ -56,7 +54,7 @@ async function aTeam(role = 'member') {
 
 describe("when a business's only owner deletes their account", () => {
   test('they are first told of the boards that others would lose', async () => {
-    const { mara } = await aTeam();
+    const { mara } = await aTeamAtWork();
     await aBoardWithCard(mara, { name: 'Private' });
     await mara.sync.now();
 
@@ -66,7 +64,7 @@ describe("when a business's only owner deletes their account", () => {
   });
 
   test('it is refused if they were not shown one of those boards', async () => {
-    const { mara } = await aTeam();
+    const { mara } = await aTeamAtWork();
 
     const deletion = deleteAccount(mara, { email: accountOf(mara).email, lostBoardIds: [] });
 
@@ -80,7 +78,7 @@ describe("when a business's only owner deletes their account", () => {
   });
 
   test('no row or job of theirs is left', async () => {
-    const { mara, theo, boardId, projectId } = await aTeam();
+    const { mara, theo, boardId, projectId } = await aTeamAtWork();
     const { userId, email, deviceId } = accountOf(mara);
     await invite(mara, { teamId: boardId, role: 'member', email: anEmail() });
     await deleteAccountOf(theo);
@@ -101,7 +99,7 @@ describe("when a business's only owner deletes their account", () => {
   });
 
   test("the board leaves its other members' devices", async () => {
-    const { mara, theo } = await aTeam();
+    const { mara, theo } = await aTeamAtWork();
 
     await deleteAccountOf(mara);
 
@@ -111,7 +109,7 @@ describe("when a business's only owner deletes their account", () => {
 
 describe('when a member deletes their account', () => {
   test('their time stays, under "Former member"', async () => {
-    const { mara, theo } = await aTeam();
+    const { mara, theo } = await aTeamAtWork();
     const { userId } = accountOf(theo);
 
     await deleteAccountOf(theo);
@@ -124,7 +122,7 @@ describe('when a member deletes their account', () => {
   });
 
   test('a timer that they left running is recorded up to then', async () => {
-    const { mara, theo } = await aTeam();
+    const { mara, theo } = await aTeamAtWork();
     await world.advance(minutes(10));
 
     await deleteAccountOf(theo);
@@ -136,7 +134,7 @@ describe('when a member deletes their account', () => {
   });
 
   test('nothing else of theirs stays', async () => {
-    const { theo } = await aTeam();
+    const { theo } = await aTeamAtWork();
     const { userId, email } = accountOf(theo);
 
     await deleteAccountOf(theo);
@@ -146,7 +144,7 @@ describe('when a member deletes their account', () => {
   });
 
   test("their seat and their timer leave the others' devices", async () => {
-    const { mara, theo } = await aTeam();
+    const { mara, theo } = await aTeamAtWork();
 
     await deleteAccountOf(theo);
 
@@ -160,7 +158,7 @@ describe('when a member deletes their account', () => {
     ['has left it', (mara, seat) => leaveBoard(mara, seat.boardId)],
     ['is a plain member', (mara, seat) => setMemberRole(mara, seat, 'member')],
   ])('a board that loses its last admin passes to the owner, who %s', async (_case, stepDown) => {
-    const { mara, theo, boardId } = await aTeam('admin');
+    const { mara, theo, boardId } = await aTeamAtWork('admin');
     const { userId } = accountOf(mara);
     await stepDown(mara, { boardId, userId });
     await mara.sync.now();
@@ -173,7 +171,7 @@ describe('when a member deletes their account', () => {
 });
 
 test("a business with another owner stays, without its founder's address", async () => {
-  const { mara, theo, workspaceId } = await aTeam();
+  const { mara, theo, workspaceId } = await aTeamAtWork();
   const { email } = accountOf(mara);
   await invite(mara, { teamId: workspaceId, role: 'owner', email: accountOf(theo).email });
   await theo.sync.now();

@@ -2,23 +2,16 @@ import { memberId } from '@focus/domain';
 import { expect, test } from 'vitest';
 
 import { boardById, cardById, editCard, refusedChanges, remove, update } from '../../src/index.ts';
-import { aBoardWithCard } from '../builders.ts';
 import { accountOf, goOffline, goOnline, rowsOf } from '../test-device.ts';
 import { worldForFile } from '../world-for-file.ts';
 
-const { aDevice, aTeammate } = await worldForFile();
-
-async function aTeam() {
-  const admin = await aDevice();
-  const board = await aBoardWithCard(admin);
-  return { admin, member: await aTeammate(admin, board.boardId), ...board };
-}
+const { aTeam } = await worldForFile();
 
 const forceRename = (device, boardId) =>
   device.change('Rename board', [update('boards', boardId, { name: 'Mine now' })]);
 
 test('a refused change is reverted', async () => {
-  const { member, boardId } = await aTeam();
+  const { theo: member, boardId } = await aTeam();
 
   await forceRename(member, boardId);
   await member.sync.now();
@@ -27,7 +20,7 @@ test('a refused change is reverted', async () => {
 });
 
 test('a refused change stays readable, with the reason', async () => {
-  const { member, boardId } = await aTeam();
+  const { theo: member, boardId } = await aTeam();
 
   await forceRename(member, boardId);
   await member.sync.now();
@@ -38,7 +31,7 @@ test('a refused change stays readable, with the reason', async () => {
 });
 
 test('a refusal does not hold up the changes behind it', async () => {
-  const { admin, member, boardId, cardId } = await aTeam();
+  const { mara: admin, theo: member, boardId, cardId } = await aTeam();
   await goOffline(member);
   await forceRename(member, boardId);
   await editCard(member, cardId, { title: 'Renamed' });
@@ -49,7 +42,7 @@ test('a refusal does not hold up the changes behind it', async () => {
 });
 
 test("a removed member's device drops the board and its project by itself", async () => {
-  const { admin, member, boardId } = await aTeam();
+  const { mara: admin, theo: member, boardId } = await aTeam();
 
   await admin.change('Remove member', [
     remove('members', memberId(boardId, accountOf(member).userId)),

@@ -18,19 +18,13 @@ import {
   trashCard,
   watchAlerts,
 } from '../../src/index.ts';
-import { aBoardWithCard } from '../builders.ts';
 import { accountOf, goOffline, goOnline, rowsOf, syncAll } from '../test-device.ts';
 import { worldForFile } from '../world-for-file.ts';
 import { durationsEverywhere } from './durations.ts';
 
-const { server, aDevice, anotherDeviceOf, aTeammate, advance } = await worldForFile();
+const { server, anotherDeviceOf, advance, aTeam } = await worldForFile();
 
 /** Mara owns the board, so her device shows Theo's sessions too. */
-async function aTeam() {
-  const mara = await aDevice();
-  const board = await aBoardWithCard(mara);
-  return { mara, theo: await aTeammate(mara, board.boardId), ...board };
-}
 
 async function aFocusOf(name: 'mara' | 'theo') {
   const team = await aTeam();

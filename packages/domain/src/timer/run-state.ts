@@ -61,7 +61,7 @@ export function runStateAt(log: RunLog, now: Instant): RunState {
   };
 }
 
-export function hasRealEnd({ run, actions }: RunLog): boolean {
+function hasRealEnd({ run, actions }: RunLog): boolean {
   return run.mode === 'stopwatch' && actions.some(({ kind }) => kind === 'end');
 }
 
