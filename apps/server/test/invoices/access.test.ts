@@ -130,3 +130,13 @@ test('the preview after 300 in an hour is refused', async () => {
 
   expect((await owner.request('GET', `/api/drafts/${draft.id}/pdf`)).status).toBe(429);
 });
+
+test('a manual line cannot carry fields of its own, which would have no limit', async () => {
+  const manualLines = [{ ...draft.manualLines[0], padding: 'x' }];
+
+  const result = await owner.push([
+    creating('drafts', { ...draft, id: randomUUID(), manualLines }),
+  ]);
+
+  expect(result.status).toBe('refused');
+});

@@ -22,11 +22,13 @@ const TaskKey = text(300);
 
 const described = { id: Id, description: LineDescription } as const;
 
-export const ManualLine = type.or(
-  { ...described, kind: "'item'", quantity: LineQuantity, rate: Rate },
-  { ...described, kind: "'discount'", amount: Rate },
-  { ...described, kind: "'percentDiscount'", percent: Percent },
-);
+export const ManualLine = type
+  .or(
+    { ...described, kind: "'item'", quantity: LineQuantity, rate: Rate },
+    { ...described, kind: "'discount'", amount: Rate },
+    { ...described, kind: "'percentDiscount'", percent: Percent },
+  )
+  .onUndeclaredKey('reject');
 export type ManualLine = typeof ManualLine.infer;
 
 /** What a person chose for a draft. Its invoice keeps it, for the new draft that voiding offers. */
@@ -46,6 +48,7 @@ export const DraftContent = type({
   manualLines: ManualLine.array().atMostLength(MAX_MANUAL_LINES),
   /** The id of each is its task's key. */
   rewordedTasks: type({ id: TaskKey, description: LineDescription })
+    .onUndeclaredKey('reject')
     .array()
     .atMostLength(MAX_EDITED_TASKS),
   leftOutTasks: TaskKey.array().atMostLength(MAX_EDITED_TASKS),
