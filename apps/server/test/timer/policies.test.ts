@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { STOPWATCH_PLAN } from '@focus/domain';
 import { expect, test } from 'vitest';
 
+import { updateRows } from '../../src/sync/rows.ts';
+import { transact } from '../../src/sync/transaction.ts';
 import { anApiBoard, anApiPerson, creating, deleting } from '../api-person.ts';
 import { serverForFile } from '../server-for-file.ts';
 import { anAction, aRunOn } from './builders.ts';
@@ -67,4 +69,18 @@ test('a real end in the future counts only up to the present', async () => {
   ]);
 
   expect(await mara.rows('sessions')).toMatchObject([{ durationSec: 32_400 }]);
+});
+
+test('a late stop does not shorten a session that is on an invoice', async () => {
+  const { mara, run } = await aStartedRun({ startedAt: '2027-03-11T08:00:00.000Z' });
+  const sessions = await mara.rows('sessions');
+  await transact(server.services, [], (tx) =>
+    updateRows(tx, 'sessions', sessions, { invoiceId: randomUUID() }),
+  );
+
+  await mara.push([
+    creating('run_actions', anAction(run, 'stop', { at: '2027-03-11T08:10:00.000Z' })),
+  ]);
+
+  expect(await mara.rows('sessions')).toMatchObject([{ durationSec: 1500 }]);
 });
