@@ -30,6 +30,9 @@ const DAY_STYLES = {
 
 type DayStyle = keyof typeof DAY_STYLES;
 
+/** Stays on one line. */
+const unbroken = (text: string) => text.replaceAll(' ', '\u00A0');
+
 /** By the days from today. */
 const DAY_NAMES = new Map([
   [-1, 'Yesterday'],
@@ -76,7 +79,7 @@ export function createFormat(locale: Locale, timeZone: string) {
       DAY_NAMES.get(daysBetween(today, value)) ?? dayNear(value, today, style),
     dayAt: (instant: Instant, style?: DayStyle) => day(dayOf(instant, timeZone), style),
     range: ({ from, to }: DayRange) =>
-      from === to ? day(to, 'withYear') : `${dayNear(from, to)} – ${day(to, 'withYear')}`,
+      from === to ? day(to, 'withYear') : `${dayNear(from, to)} – ${unbroken(day(to, 'withYear'))}`,
     time: (instant: Instant) => formatDate(locale, instant, { ...clock, timeZone }),
 
     money,

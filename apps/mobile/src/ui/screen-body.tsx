@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
+import { Divider } from './panel';
 import { useColors } from './theme';
 import { READABLE_WIDTH, space } from './tokens';
 
@@ -9,6 +10,7 @@ import { READABLE_WIDTH, space } from './tokens';
 const FIELD_CLEARANCE = 56;
 
 interface Props {
+  isAboveTabs: boolean;
   status: ReactNode;
   footer: ReactNode;
   children: ReactNode;
@@ -16,8 +18,13 @@ interface Props {
 
 /** The scroll view makes its own room for the keyboard, so only the footer is lifted, over it. */
 export function ScrollingBody({ status, footer, children }: Props) {
-  const backgroundColor = useColors().background;
+  const colors = useColors();
   const [footerHeight, setFooterHeight] = useState(0);
+
+  // Without a line, content that is cut off by the footer seems to run into it.
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasLine = Boolean(footer) && contentHeight - viewHeight > space.gutter;
 
   return (
     <>
@@ -26,6 +33,8 @@ export function ScrollingBody({ status, footer, children }: Props) {
         contentInsetAdjustmentBehavior="automatic"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.readable, styles.content]}
+        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -35,7 +44,11 @@ export function ScrollingBody({ status, footer, children }: Props) {
         // The offset is measured on the native view, which would otherwise be flattened away.
         collapsable={false}
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        contentContainerStyle={{ backgroundColor }}
+        contentContainerStyle={{
+          backgroundColor: colors.background,
+          borderTopWidth: 1,
+          borderTopColor: hasLine ? colors.divider : colors.background,
+        }}
       >
         {status}
         <Footer>{footer}</Footer>
@@ -45,10 +58,11 @@ export function ScrollingBody({ status, footer, children }: Props) {
 }
 
 /** For content that scrolls by itself. All of it shrinks to fit above the keyboard. */
-export function FixedBody({ status, footer, children }: Props) {
+export function FixedBody({ isAboveTabs, status, footer, children }: Props) {
   return (
     <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.fill}>
       <View style={styles.fill}>{children}</View>
+      {Boolean(footer) && !isAboveTabs && <Divider />}
       {status}
       <Footer>{footer}</Footer>
     </KeyboardAvoidingView>

@@ -51,7 +51,7 @@ export function Screen({
             : undefined,
         }}
       />
-      <Body status={status} footer={footer}>
+      <Body isAboveTabs={isAboveTabs} status={status} footer={footer}>
         {children}
       </Body>
     </View>

@@ -2,6 +2,7 @@ import { SECOND_MS } from '@focus/domain';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import { createStore, useStore } from 'zustand';
@@ -13,14 +14,20 @@ import { Text } from './text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 
+/** A toast stays for seconds, so it must leave Back and the header's actions in reach. */
+const HEADER_HEIGHT = 56;
+
 /** The open sheets that draw toasts, from back to front. Only the one in front does. */
 const sheetIds = createStore<string[]>(() => []);
 
 export function Toasts({ sheetId }: { sheetId?: string }) {
   const isInFront = useStore(sheetIds, (ids) => ids.at(-1) === sheetId);
+  const offset = useSafeAreaInsets().top + HEADER_HEIGHT;
   const Overlay = Platform.OS === 'ios' ? ToastOverlay : undefined;
 
-  return isInFront && <Toaster position="top-center" ToasterOverlayWrapper={Overlay} />;
+  return (
+    isInFront && <Toaster position="top-center" offset={offset} ToasterOverlayWrapper={Overlay} />
+  );
 }
 
 /** On Android a sheet is a window of its own, which covers the app's toasts. */
