@@ -26,7 +26,7 @@ export function FieldGrid({ children }: { children: ReactNode }) {
   );
 }
 
-/** Shows `text`, or its children in place of that. A screen reader hears `text` either way. */
+/** Shows `text`, or its children in place of that. A screen reader hears `text` if there is one. */
 export function GridField({
   label,
   text,
@@ -34,14 +34,14 @@ export function GridField({
   children,
 }: {
   label: string;
-  text: string;
+  text?: string;
   onPress: () => unknown;
   children?: ReactNode;
 }) {
   const styles = useStyles();
 
   return (
-    <Touchable aria-label={`${label}: ${text}`} onPress={onPress} style={styles.field}>
+    <Touchable aria-label={text && `${label}: ${text}`} onPress={onPress} style={styles.field}>
       <Text variant="meta" color="textMuted">
         {label}
       </Text>

@@ -2,6 +2,7 @@ import { boardMembers, editCard } from '@focus/client';
 import { type Card, firstName } from '@focus/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { useUserId } from '../../../data/app-context';
 import { useAction } from '../../../data/use-action';
@@ -55,8 +56,10 @@ export function CardFields({ card }: { card: Card }) {
           <Icon glyph={Calendar} color={card.dueDate ? 'text' : 'textMuted'} size={16} />
           <Value text={due} isSet={card.dueDate !== null} />
         </GridField>
-        <GridField label="Assignees" text={people} onPress={() => setSheet('assignees')}>
-          <Avatars people={assignees} />
+        <GridField label="Assignees" onPress={() => setSheet('assignees')}>
+          <View aria-hidden>
+            <Avatars people={assignees} />
+          </View>
           <Value text={people} isSet={assignees.length > 0} />
         </GridField>
         <GridField label="Tags" text={tags} onPress={() => setSheet('tags')}>
