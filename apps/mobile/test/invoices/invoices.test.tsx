@@ -208,6 +208,16 @@ describe('an invoice', () => {
     expect(await screen.findByText('Reminder sent')).toBeVisible();
   });
 
+  test('whose email failed says so', async () => {
+    await showInvoice();
+    await server.refuseMail(550, 'No such user');
+
+    await press('Email it');
+    await press('Send email');
+
+    expect(await screen.findByText(/The last email did not go out/)).toBeVisible();
+  });
+
   test('that is voided offers a new draft of the same time', async () => {
     await showInvoice();
 
