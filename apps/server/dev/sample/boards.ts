@@ -45,7 +45,7 @@ export const BOARDS: SampleBoard[] = [
         },
         {
           title: 'Checkout flow redesign',
-          description: 'Cut checkout to three steps and add a guest path.',
+          description: 'Cut it to three steps and add a guest path.',
           priority: 3,
           dueInDays: 0,
           tags: ['Design', 'Payments'],
