@@ -13,7 +13,14 @@ export async function openDatabase(): Promise<SqlDriver> {
   }
   await waitForDatabase();
 
-  // The last tab's worker closes the files a moment after that tab has gone.
+  const database = await openOnceFree();
+  // A browser charges for each write to a file, whatever its size, and most in a private window.
+  await database.all('pragma page_size = 32768', []);
+  return database;
+}
+
+/** The last tab's worker closes the files a moment after that tab has gone. */
+async function openOnceFree(): Promise<SqlDriver> {
   for (let tries = 1; ; tries++) {
     try {
       return await openSqlite();
