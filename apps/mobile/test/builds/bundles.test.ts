@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { beforeAll, describe, expect, test } from 'vitest';
 
-import { APP_DIR, runExpo } from './expo.ts';
+import { APP_DIR, runExpo } from './expo.mts';
 
 /** The project's own files in a production bundle, as its source maps list them. */
 async function bundledFiles(platform: string) {

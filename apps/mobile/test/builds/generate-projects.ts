@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { EXPO_DIR, runExpo } from './expo.ts';
+import { EXPO_DIR, runExpo } from './expo.mts';
 
 /** Generates the Android and iOS projects, which needs neither platform's SDK. */
 export async function setup() {

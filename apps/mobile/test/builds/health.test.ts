@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { readGenerated } from './expo.ts';
+import { readGenerated } from './expo.mts';
 
 describe('the Android project', () => {
   const manifest = () => readGenerated('android/app/src/main/AndroidManifest.xml');

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
-import { EXPO_DIR, readGenerated } from './expo.ts';
+import { EXPO_DIR, readGenerated } from './expo.mts';
 
 describe('the Android project', () => {
   const manifest = readGenerated('android/app/src/main/AndroidManifest.xml');

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { WIDGET_NAME } from '../../src/platform/widget/types.ts';
-import { readGenerated } from './expo.ts';
+import { readGenerated } from './expo.mts';
 
 describe('Android', () => {
   const manifest = readGenerated('android/app/src/main/AndroidManifest.xml');

@@ -3,7 +3,7 @@ import { sql, type Expression } from 'kysely';
 import { query, rowsWhere } from '../store/query.ts';
 import type { Db } from '../store/schema.ts';
 import { ENTRY_WATCH, readEntries, readEntryDays } from './entry-days.ts';
-import { sessionCount, totalSec } from './session-columns.ts';
+import { sessionCount } from './session-columns.ts';
 
 const sessionsOn = (db: Db, cardId: string) =>
   db.selectFrom('sessions').where('cardId', '=', cardId);
