@@ -56,6 +56,7 @@ export function parseRow<Table extends TableName>(table: Table, fields: Fields):
   if (unknownField !== undefined) throw new InputError(`There is no such field in ${table}`);
 
   const row = definition.record(fields);
-  if (row instanceof type.errors) throw new InputError(row.summary);
+  // A list can have a problem in each of its items, and the server stores this message.
+  if (row instanceof type.errors) throw new InputError(row.summary.split('\n', 5).join('\n'));
   return row;
 }
