@@ -91,7 +91,7 @@ test('a timed session that cannot be stored offline appears once it can', async 
   await startFocus(device, cardId);
   await world.advance(minutes(10));
 
-  const mend = breakDisk(device, (sql) => sql.includes('into "guesses"'));
+  const mend = breakDisk(device, (sql) => sql.includes('into "sessions"'));
   await expect(stopTimer(device)).rejects.toThrow('disk I/O error');
   mend();
 
