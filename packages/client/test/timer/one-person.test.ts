@@ -3,6 +3,7 @@ import { hours, minutes, seconds } from '@focus/server/test/test-clock';
 import { expect, test } from 'vitest';
 
 import {
+  createDraft,
   deleteEntry,
   editEntry,
   pauseTimer,
@@ -12,6 +13,7 @@ import {
   stopTimer,
 } from '../../src/index.ts';
 import { aBoardWithCard } from '../builders.ts';
+import { aBusiness, issue } from '../invoices/builders.ts';
 import { goOffline, goOnline, rowsOf } from '../test-device.ts';
 import { worldForFile } from '../world-for-file.ts';
 import { durationsEverywhere } from './durations.ts';
@@ -134,6 +136,21 @@ test('a late stop leaves a session alone once a person has edited it', async () 
   await goOnline(phone);
 
   expect(await durationsEverywhere(phone, web)).toEqual([[1200], [1200]]);
+});
+
+test('a late stop leaves a session alone once it is billed', async () => {
+  const { device: phone, cardId, clientId } = await aBusiness(await aDevice());
+  await startFocus(phone, cardId);
+  await goOffline(phone);
+  await advance(minutes(10));
+  await stopTimer(phone);
+  await advance(minutes(20));
+  const web = await anotherDeviceOf(phone);
+  await issue(web, await createDraft(web, clientId));
+
+  await goOnline(phone);
+
+  expect(await durationsEverywhere(phone, web)).toEqual([[1500], [1500]]);
 });
 
 test('a session can be edited before the server has written it', async () => {

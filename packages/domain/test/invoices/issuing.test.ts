@@ -25,6 +25,12 @@ test('the same sessions with another total have another fingerprint', () => {
   expect(fingerprintOf([someWork()], { taxPct: '10' })).not.toBe(fingerprintOf([someWork()]));
 });
 
+test('a session of another length with the same total has another fingerprint', () => {
+  const [before, after] = [3600, 3601].map((durationSec) => [someWork({ durationSec })]);
+
+  expect(fingerprintOf(after)).not.toBe(fingerprintOf(before));
+});
+
 test('a draft that is due on the day of issue can be issued', () => {
   expect(problemOf([someWork()], { dueDate: '2027-03-11' })).toBeUndefined();
 });

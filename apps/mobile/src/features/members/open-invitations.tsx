@@ -1,5 +1,5 @@
 import { invite, withdrawInvitation } from '@focus/client';
-import { dayOf, type Invitation } from '@focus/domain';
+import type { Invitation } from '@focus/domain';
 import Mail from 'lucide-react-native/icons/mail';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Send from 'lucide-react-native/icons/send';
@@ -7,7 +7,6 @@ import { useState } from 'react';
 
 import { useBusyAction } from '../../data/use-action';
 import { useFormat } from '../../data/use-format';
-import { useTimeZone } from '../../data/use-now';
 import { MenuSheet } from '../../ui/menu-sheet';
 import { RowGroup, Section } from '../../ui/panel';
 import { IconTile, LinkRow, Row } from '../../ui/row';
@@ -38,7 +37,7 @@ export function OpenInvitations({
 
 function InvitationRow({ invitation, mayManage }: { invitation: Invitation; mayManage: boolean }) {
   const { email, role, invitedAt, mailFailure } = invitation;
-  const invitedOn = useFormat().day(dayOf(invitedAt, useTimeZone()));
+  const invitedOn = useFormat().dayAt(invitedAt);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   const withdraw = useBusyAction((device) => withdrawInvitation(device, invitation));
