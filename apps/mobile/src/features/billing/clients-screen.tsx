@@ -28,12 +28,14 @@ export function ClientsScreen() {
       title="Clients and rates"
       scroll={clients?.length === 0}
       footer={
-        <Button
-          label="Add client"
-          icon={Plus}
-          variant={clients?.length === 0 ? 'primary' : 'soft'}
-          onPress={() => router.push('/client/new')}
-        />
+        clients && (
+          <Button
+            label="Add client"
+            icon={Plus}
+            variant={clients?.length === 0 ? 'primary' : 'soft'}
+            onPress={() => router.push('/client/new')}
+          />
+        )
       }
     >
       {clients?.length === 0 && (

@@ -20,12 +20,14 @@ export function ProjectsScreen() {
       title="Projects"
       scroll={projects?.length === 0}
       footer={
-        <Button
-          label="Add project"
-          icon={Plus}
-          variant={projects?.length === 0 ? 'primary' : 'soft'}
-          onPress={() => setIsAdding(true)}
-        />
+        projects && (
+          <Button
+            label="Add project"
+            icon={Plus}
+            variant={projects?.length === 0 ? 'primary' : 'soft'}
+            onPress={() => setIsAdding(true)}
+          />
+        )
       }
     >
       {projects?.length === 0 && (
