@@ -26,7 +26,7 @@ interface SampleInvoice {
 export const INVOICES: SampleInvoice[] = [
   { client: 'paperOtter', issuedOn: -22, payment: { paidOn: -10 } },
   { client: 'moonmoth', issuedOn: -18 },
-  { client: 'tinHeron', issuedOn: -12, payment: { paidOn: -3, amount: '500.00' } },
+  { client: 'tinHeron', issuedOn: -12, payment: { paidOn: -3, amount: '300.00' } },
   { client: 'paperOtter', issuedOn: -9 },
 ];
 
