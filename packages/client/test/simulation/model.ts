@@ -65,15 +65,24 @@ function focusedSec(history, run) {
   return totalSec < 60 ? 0 : totalSec;
 }
 
+/** A stopwatch's end cannot lie after its arrival, which is no sooner than it was truly given. */
+function withEarliestEnds(history) {
+  const taps = history.taps.map((tap) =>
+    tap.kind === 'end' ? { ...tap, atMs: Math.min(tap.atMs, tap.trueMs) } : tap,
+  );
+  return { ...history, taps };
+}
+
 /** The lengths that a run's or an entry's session may have, as ranges. Zero is no session. */
 export function allowedSeconds(history, work) {
   if (wasDeleted(history, work.id)) return [{ least: 0, most: 0 }];
 
   const most = work.durationSec ?? focusedSec(history, work);
+  const least = work.durationSec ?? focusedSec(withEarliestEnds(history), work);
   // A removal takes effect when it reaches the server, which is no sooner than it was made.
   const removedAtMs = firstRemovalOf(history, work)?.atMs ?? Infinity;
   const untilRemovalSec = Math.max(0, Math.floor((removedAtMs - work.atMs) / seconds(1)));
-  const recorded = { least: Math.min(most, untilRemovalSec), most };
+  const recorded = { least: Math.min(least, untilRemovalSec), most };
 
   const edited = winningEdits(history, work.id).map((value) => ({ least: value, most: value }));
   const hasRealEnd = history.taps.some(({ runId, kind }) => runId === work.id && kind === 'end');
