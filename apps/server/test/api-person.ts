@@ -60,7 +60,17 @@ export async function anApiPerson(server, email = anEmail()) {
     (await pushAll([aChange(writes, overrides)])).body.results[0];
 
   const [workspace] = await rows('workspaces');
-  return { ...account, workspaceId: workspace.id, call, request, pull, rows, aChange, pushAll, push };
+  return {
+    ...account,
+    workspaceId: workspace.id,
+    call,
+    request,
+    pull,
+    rows,
+    aChange,
+    pushAll,
+    push,
+  };
 }
 
 /** A board of the person's, with a project, one column and one card. */

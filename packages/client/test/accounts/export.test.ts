@@ -10,7 +10,11 @@ const world = await worldForFile();
 /** The ZIP stores its files as they are, so their names and contents can be searched for. */
 const exportOf = async (device) => Buffer.from(await exportAccount(device));
 const rowsIn = (zip, table) =>
-  JSON.parse(String(zip).split(`data/${table}.json`)[1].match(/.+?\n]/s)[0]);
+  JSON.parse(
+    String(zip)
+      .split(`data/${table}.json`)[1]
+      .match(/.+?\n]/s)[0],
+  );
 
 test('it holds work that was made a moment ago', async () => {
   const mara = await world.aDevice();
