@@ -46,6 +46,10 @@ const settings = {
   HOST: process.env.HOST ?? '0.0.0.0',
   PORT,
 };
+
+// Ctrl-C waits for the sample account, which would otherwise stay half made.
+const interruption = new AbortController();
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => interruption.abort());
 await createSampleAccountIfMissing(settings, Intl.DateTimeFormat().resolvedOptions().timeZone);
 
 const config = readConfig(settings);
@@ -54,6 +58,7 @@ const { app } = await buildApp({
   pushSender: createRecordingPushSender(),
 });
 await app.listen({ host: config.HOST, port: config.PORT });
+if (interruption.signal.aborted) process.exit();
 
 console.log(`
   App    ${config.PUBLIC_URL}
@@ -71,7 +76,7 @@ const expo = spawn(process.execPath, [expoCli, 'start', '--dev-client', '--port'
 });
 
 // Expo takes over the terminal and sees Ctrl-C first, so everything else ends when it does.
-for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill('SIGINT'));
+interruption.signal.addEventListener('abort', () => expo.kill('SIGINT'));
 await once(expo, 'exit');
 await Promise.all([app.close(), inbox.stop()]);
 process.exit(expo.exitCode ?? 0);

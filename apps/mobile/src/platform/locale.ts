@@ -1,4 +1,5 @@
 import type { DecimalMark } from '@focus/domain';
+import countryToCurrency from 'country-to-currency';
 import { getCalendars, getLocales } from 'expo-localization';
 
 export interface Locale {
@@ -12,6 +13,8 @@ export interface Locale {
   country: string | null;
 }
 
+const CURRENCIES: Record<string, string> = countryToCurrency;
+
 export function readLocale(): Locale {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
@@ -22,7 +25,8 @@ export function readLocale(): Locale {
     // expo-localization counts from 1, Sunday.
     firstWeekday: calendar.firstWeekday === null ? 1 : calendar.firstWeekday - 1,
     uses24Hours: calendar.uses24hourClock,
-    currency: locale.currencyCode,
+    // A browser names no currency.
+    currency: locale.currencyCode ?? CURRENCIES[locale.regionCode ?? ''] ?? null,
     country: locale.regionCode,
   };
 }
