@@ -11,6 +11,7 @@ import { requireInWorkspace, requireOwner } from '../billing/ownership.ts';
 import { invalid, notAllowed } from '../http/refusal.ts';
 import type { Policies, WriteContext } from '../sync/policy.ts';
 import { findRow } from '../sync/rows.ts';
+import { findOwned } from './owned-rows.ts';
 
 /** Invoices and deliveries have no policy, so no device can write them. */
 export const invoicePolicies: Policies = {
@@ -39,6 +40,7 @@ export const invoicePolicies: Policies = {
       check: (context, _before, after) => checkDraft(context, after),
     },
     delete: () => {},
+    whenMissing: refuseIfIssued,
   },
 
   payments: {
@@ -47,6 +49,12 @@ export const invoicePolicies: Policies = {
     delete: () => {},
   },
 };
+
+/** Issuing deletes the draft, and a line added meanwhile must not vanish without a word. */
+async function refuseIfIssued(context: WriteContext, draftId: string): Promise<void> {
+  const invoice = await findOwned(context, 'invoices', draftId);
+  if (invoice) throw notAllowed(`That draft had already been issued as ${invoice.number}.`);
+}
 
 async function checkDraft({ db }: WriteContext, draft: Draft): Promise<void> {
   await requireInWorkspace(db, draft.workspaceId, { table: 'clients', id: draft.clientId });

@@ -24,7 +24,7 @@ export interface WritePolicy<Row> {
   };
   /** Runs before the row goes, and deletes whatever must go with it. */
   delete?: (context: WriteContext, row: Row) => void | Promise<void>;
-  /** Gives the server a chance to write a row of its own that the device has seen coming. */
+  /** Runs when the row to update or delete is not there. It may write the row, or refuse. */
   whenMissing?: (context: WriteContext, id: string) => Promise<void>;
   /** Keeps other rows in step. `before` is absent for a create, and `after` for a delete. */
   afterWrite?: (context: WriteContext, rows: { before?: Row; after?: Row }) => Promise<void>;

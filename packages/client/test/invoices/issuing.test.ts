@@ -10,6 +10,7 @@ import {
   invoiceList,
   issueDraft,
   OfflineError,
+  refusedChanges,
   saveManualLine,
 } from '../../src/index.ts';
 import { goOffline, goOnline, rowsOf, syncAll } from '../test-device.ts';
@@ -121,6 +122,21 @@ describe('issuing', () => {
     await syncAll(...devices);
     expect(await devices[1].read(invoiceList(TODAY))).toMatchObject([{ total: '200.00' }]);
     expect(await devices[1].read(draftList())).toMatchObject([{ total: '0.00' }]);
+  });
+
+  test('tells a device that its offline line came too late', async () => {
+    const { device, draftId } = await aDraft(await aDevice());
+    await device.sync.now();
+    const tablet = await anotherDeviceOf(device);
+    await goOffline(tablet);
+    await saveManualLine(tablet, draftId, anItem(tablet, { description: 'Travel' }));
+    await issue(device, draftId);
+
+    await goOnline(tablet);
+
+    expect(await tablet.read(refusedChanges())).toMatchObject([
+      { reason: 'That draft had already been issued as INV-0001.', typedTexts: ['Travel'] },
+    ]);
   });
 
   test('is refused while the business has no name', async () => {
