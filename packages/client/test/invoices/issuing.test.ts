@@ -129,13 +129,13 @@ describe('issuing', () => {
     await device.sync.now();
     const tablet = await anotherDeviceOf(device);
     await goOffline(tablet);
-    await saveManualLine(tablet, draftId, anItem(tablet, { description: 'Travel' }));
+    await saveManualLine(tablet, draftId, anItem(tablet));
     await issue(device, draftId);
 
     await goOnline(tablet);
 
     expect(await tablet.read(refusedChanges())).toMatchObject([
-      { reason: 'That draft had already been issued as INV-0001.', typedTexts: ['Travel'] },
+      { reason: 'That draft had already been issued as INV-0001.', typedTexts: ['Typeface'] },
     ]);
   });
 
