@@ -2,6 +2,7 @@ import { createWorld } from '@focus/client/test/world';
 import { remoteServer } from '@focus/server/test/remote-server';
 import { createTestClock, TEST_START } from '@focus/server/test/test-clock';
 import { cleanup } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 const remote = remoteServer(JSON.parse(process.env.TEST_SERVERS)[process.env.JEST_WORKER_ID - 1]);
 const clock = createTestClock();
@@ -35,6 +36,8 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanup();
+  // Toasts are kept outside the tree, and would show in the next test.
+  toast.dismiss();
   for (const app of launchedApps) await app.stop();
   launchedApps.clear();
   await world.closeDevices();

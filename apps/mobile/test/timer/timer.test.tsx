@@ -17,6 +17,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { show } from '../test-app';
 import { fillIn, openTab, press } from '../user';
 import { server, world } from '../world';
+import { elementsRedrawnBy } from './redraws';
 import { standInNotifications } from './stand-ins';
 import { anAppWithCard, expectDigits, timerOf } from './timer-app';
 
@@ -119,11 +120,9 @@ describe('the timer', () => {
       const app = await aFocusOnScreen(url);
       await app.device.sync.now();
       await passASecond('24:59');
-      const propsBefore = new Map(allElements().map((element) => [element, element.props]));
 
-      await passASecond('24:58');
+      const redrawn = await elementsRedrawnBy(() => passASecond('24:58'));
 
-      const redrawn = allElements().filter((element) => propsBefore.get(element) !== element.props);
       expect(redrawn.map(({ type }) => type).filter((type) => type !== 'View')).toEqual([
         expect.stringContaining('RNSVGSvgView'),
         'RNSVGGroup',
@@ -133,8 +132,6 @@ describe('the timer', () => {
       ]);
     },
   );
-
-  const allElements = () => screen.container.queryAll(() => true);
 
   async function passASecond(digits: string) {
     await server.advance(seconds(1));
