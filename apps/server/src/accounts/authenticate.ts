@@ -15,12 +15,13 @@ export async function authenticate(services: Services, request: Pick<FastifyRequ
 }
 
 /** Signing out works at once, not when the token expires. Sync's epoch rides along to save a query. */
-export async function requireSignedIn({ db }: Services, { userId, deviceId }: Caller) {
-  const found = await db
-    .selectFrom(['devices', 'server_state'])
-    .select('epoch')
-    .where('devices.id', '=', deviceId)
-    .executeTakeFirst();
+export async function requireSignedIn({ pool }: Services, { userId, deviceId }: Caller) {
+  const { rows } = await pool.query<{ epoch: string }>({
+    name: 'signed-in',
+    text: 'select epoch from devices, server_state where devices.id = $1',
+    values: [deviceId],
+  });
+  const [found] = rows;
   if (!found) throw notSignedIn();
 
   return { userId, deviceId, epoch: found.epoch };

@@ -80,16 +80,13 @@ async function transactOnce<Result>(
 
 /** Updating a scope's row locks it, so its versions commit in order and a cursor skips none. */
 async function takeNextVersions(db: Db, scopes: Scope[]): Promise<Versions> {
-  const locked = await db
-    .insertInto('scopes')
-    .values(inLockOrder(scopes).map((id) => ({ id, version: 1 })))
-    .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet({ version: sql`scopes.version + 1` }),
-    )
-    .returningAll()
-    .execute();
+  const { rows } = await sql<{ id: Scope; version: number }>`
+    insert into scopes select unnest(${inLockOrder(scopes)}::text[]), 1
+    on conflict (id) do update set version = scopes.version + 1
+    returning id, version
+  `.execute(db);
 
-  return Object.fromEntries(locked.map(({ id, version }) => [id, version]));
+  return Object.fromEntries(rows.map(({ id, version }) => [id, version]));
 }
 
 function inLockOrder(scopes: Scope[]): Scope[] {
