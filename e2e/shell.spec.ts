@@ -16,3 +16,14 @@ test('after a reload the browser is still signed in, and hears of a new board', 
 
   await expect(page.getByRole('button', { name: /Storefront/ })).toBeVisible();
 });
+
+test('a change of colour scheme shows even while the page is redrawing', async ({ page }) => {
+  await page.goto('/sign-in');
+  const heading = page.getByRole('heading', { name: /Focus on the work/ });
+  await page.getByLabel('Email', { exact: true }).focus();
+  await page.evaluate(() => setInterval(() => document.execCommand('insertText', false, 'a')));
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(heading).toHaveCSS('color', 'rgb(245, 241, 235)');
+});

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, type Theme } from 'expo-router';
 
-import { useColors, useScheme } from '../ui/theme';
+import { useColors } from '../ui/theme';
+import { useScheme } from '../ui/use-scheme';
 import { stackHeader } from './stack-header';
 
 export function useNavigationTheme(): Theme {

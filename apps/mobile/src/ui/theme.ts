@@ -1,23 +1,7 @@
-import { useSyncExternalStore } from 'react';
-import {
-  Appearance,
-  useWindowDimensions,
-  type ImageStyle,
-  type TextStyle,
-  type ViewStyle,
-} from 'react-native';
+import { useWindowDimensions, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
 import { palettes, projectColorIn, WIDE_WINDOW, type Colors, type Scheme } from './tokens';
-
-const currentScheme = (): Scheme => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
-
-function watchScheme(onChange: () => void) {
-  const subscription = Appearance.addChangeListener(onChange);
-  return () => subscription.remove();
-}
-
-/** The web's `useColorScheme` subscribes anew on every render, and so can miss a change. */
-export const useScheme = () => useSyncExternalStore(watchScheme, currentScheme);
+import { useScheme } from './use-scheme';
 
 export const useColors = (): Colors => palettes[useScheme()];
 

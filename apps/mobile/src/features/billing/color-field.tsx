@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Field } from '../../ui/field';
 import { Icon } from '../../ui/icon';
 import { HStack } from '../../ui/layout';
-import { useScheme } from '../../ui/theme';
+import { useScheme } from '../../ui/use-scheme';
 import { projectColorIn, radius, space, TOUCH_TARGET } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 

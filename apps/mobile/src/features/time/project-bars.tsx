@@ -4,7 +4,7 @@ import { GridSimpleComponent, type GridComponentOption } from 'echarts/component
 import { init, use as register, type ComposeOption } from 'echarts/core';
 import { useEffect, useRef } from 'react';
 
-import { useScheme } from '../../ui/theme';
+import { useScheme } from '../../ui/use-scheme';
 import { projectColorIn, type Scheme } from '../../ui/tokens';
 import { ChartSurface, SVGRenderer } from './chart-surface';
 

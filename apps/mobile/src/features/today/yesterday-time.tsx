@@ -6,7 +6,7 @@ import { HStack, VStack } from '../../ui/layout';
 import { Panel } from '../../ui/panel';
 import { ProjectDot } from '../../ui/tag';
 import { Text } from '../../ui/text';
-import { useScheme } from '../../ui/theme';
+import { useScheme } from '../../ui/use-scheme';
 import { projectColorIn, radius } from '../../ui/tokens';
 
 export function YesterdayTime({ projects }: { projects: ProjectTime[] }) {

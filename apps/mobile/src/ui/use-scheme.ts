@@ -1,0 +1,7 @@
+import { useColorScheme } from 'react-native';
+
+import type { Scheme } from './tokens';
+
+export function useScheme(): Scheme {
+  return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
