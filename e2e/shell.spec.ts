@@ -17,13 +17,23 @@ test('after a reload the browser is still signed in, and hears of a new board', 
   await expect(page.getByRole('button', { name: /Storefront/ })).toBeVisible();
 });
 
-test('a change of colour scheme shows even while the page is redrawing', async ({ page }) => {
-  await page.goto('/sign-in');
-  const heading = page.getByRole('heading', { name: /Focus on the work/ });
-  await page.getByLabel('Email', { exact: true }).focus();
-  await page.evaluate(() => setInterval(() => document.execCommand('insertText', false, 'a')));
+const TEXT_COLORS = { light: 'rgb(28, 25, 23)', dark: 'rgb(245, 241, 235)' };
 
-  await page.emulateMedia({ colorScheme: 'dark' });
+test('a change of colour scheme shows even while the page is redrawing', async ({
+  page,
+  server,
+}) => {
+  await signIn(page, server);
+  const heading = page.getByRole('heading', { name: 'Start with a board' });
 
-  await expect(heading).toHaveCSS('color', 'rgb(245, 241, 235)');
+  // A resize redraws the page. Only now and then does that fall between a change and its event.
+  for (let turn = 0; turn < 20; turn++) {
+    const colorScheme = turn % 2 === 0 ? 'dark' : 'light';
+    await Promise.all([
+      page.setViewportSize({ width: 400 + turn, height: 844 }),
+      page.emulateMedia({ colorScheme }),
+    ]);
+
+    await expect(heading).toHaveCSS('color', TEXT_COLORS[colorScheme]);
+  }
 });

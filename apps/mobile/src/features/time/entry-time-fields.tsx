@@ -35,7 +35,7 @@ export function EntryTimeFields({ form, clock }: EntryFormState) {
   return (
     <>
       <HStack gap="md" style={styles.pair}>
-        <VStack grow>
+        <VStack grow style={styles.day}>
           <DayField label="Date" value={day} onChange={changeDay} />
         </VStack>
         <TimeField
@@ -100,4 +100,4 @@ function TimeField({
   );
 }
 
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });
+const styles = StyleSheet.create({ day: { minWidth: 176 }, pair: { alignItems: 'flex-start' } });
