@@ -1,6 +1,6 @@
 import { useWindowDimensions, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 
-import { palettes, projectColorIn, WIDE_WINDOW, type Colors, type Scheme } from './tokens';
+import { palettes, projectColorIn, WIDE_WINDOW, type Colors } from './tokens';
 import { useScheme } from './use-scheme';
 
 export const useColors = (): Colors => palettes[useScheme()];
